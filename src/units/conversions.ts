@@ -1,0 +1,12 @@
+export const METERS_PER_YARD = 0.9144;
+export const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_INCH = 0.0254;
+export const MILLIMETERS_PER_INCH = 25.4;
+export const METERS_PER_SECOND_PER_MPH = 0.44704;
+export const HECTOPASCALS_PER_INHG = 33.86389;
+export const JOULES_PER_FOOT_POUND = 1.3558179483314;
+export const KILOGRAMS_PER_GRAIN = 6.479891e-5;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KELVIN_AT_ZERO_CELSIUS = 273.15;
+
+export const RADIANS_PER_TURRET_UNIT = { MOA: RADIANS_PER_DEGREE / 60, MIL: 1 / 1000 } as const;
