@@ -78,7 +78,8 @@ export const integrateTrajectory = (
       const sampleIndex = samplePosition | 0;
       const lowerSample = dragSamples[sampleIndex]!;
       const dragCoefficient =
-        lowerSample + (dragSamples[sampleIndex + 1]! - lowerSample) * (samplePosition - sampleIndex);
+        lowerSample +
+        (dragSamples[sampleIndex + 1]! - lowerSample) * (samplePosition - sampleIndex);
       const velocityLossRatio = dragCoefficient * (dragStep * airSpeed);
 
       dvx = gravityStepX - velocityLossRatio * midVx;

@@ -14,8 +14,7 @@ const DERIVATIVE_STEP_MS = 5;
 export type TruingRefusal = "rangeTooShort" | "transonic" | "changeTooLarge" | "unreachable";
 
 export type TruingResult =
-  | { kind: "trued"; muzzleVelocity: number; predictedClicks: number }
-  | { kind: TruingRefusal };
+  { kind: "trued"; muzzleVelocity: number; predictedClicks: number } | { kind: TruingRefusal };
 
 type TruingInput = ObservedShot & { profile: SolverProfile; environment: SolverEnvironment };
 
@@ -25,7 +24,11 @@ export const computeTruedVelocity = (input: TruingInput): TruingResult => {
 
   const solveWithVelocity = (muzzleVelocity: number): Solution | null => {
     const reading = { distanceM, angleDeg: 0 };
-    const result = computeSolution({ profile: { ...profile, muzzleVelocity }, environment, reading });
+    const result = computeSolution({
+      profile: { ...profile, muzzleVelocity },
+      environment,
+      reading,
+    });
     return result.kind === "solved" ? result.solution : null;
   };
   const computeExactClicks = (muzzleVelocity: number): number =>

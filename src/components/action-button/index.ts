@@ -1,0 +1,1 @@
+export { ActionButton, type ButtonVariant } from "./ActionButton";

@@ -1,0 +1,3 @@
+export { ConditionsNote } from "./ConditionsNote";
+export { formatAir, formatConditions, formatPressure } from "./formatConditions";
+export { CONDITIONS_STALE_AFTER_MS, useStaleConditionsAge } from "./useStaleConditionsAge";

@@ -1,0 +1,1 @@
+export { DeleteAllDataButton } from "./DeleteAllDataButton";

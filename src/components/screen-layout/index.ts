@@ -1,0 +1,3 @@
+export { PinnedFooter } from "./PinnedFooter";
+export { ScreenLayout } from "./ScreenLayout";
+export { StackScreenLayout } from "./StackScreenLayout";

@@ -1,0 +1,2 @@
+export { LabeledSegmentedControl } from "./LabeledSegmentedControl";
+export { SegmentedControl } from "./SegmentedControl";

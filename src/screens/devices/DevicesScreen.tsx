@@ -1,0 +1,80 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+
+import { ActionButton } from "../../components/action-button";
+import { IconButton } from "../../components/icon-button";
+import { ScreenLayout } from "../../components/screen-layout";
+import { Section } from "../../components/section";
+import { isScanRunning } from "../../services/range-link";
+import { useStore, useStoreValue } from "../../store";
+import { useAppNavigation } from "../routes";
+import { ConnectedCard } from "./ConnectedCard";
+import { DeviceRow } from "./DeviceRow";
+import { FailureNotice } from "./FailureNotice";
+import { NearbySection } from "./NearbySection";
+import { SupportedDevices } from "./SupportedDevices";
+
+export const DevicesScreen = (): ReactNode => {
+  const navigation = useAppNavigation();
+  const { rangeLink } = useStore().services;
+  const link = useStoreValue(({ state }) => state.link.get());
+  const scan = useStoreValue(({ state }) => state.scan.get());
+  const knownDevices = useStoreValue(({ state }) => state.knownDevices.get());
+
+  const connectedDevice = link.status === "connected" ? link.device : null;
+  const listedKnownDevices = knownDevices.filter(({ id }) => id !== connectedDevice?.id);
+  const newDevices = scan.devices.filter(
+    ({ id }) => !knownDevices.some((known) => known.id === id),
+  );
+  const failure = scan.failure ?? (link.isRetrying ? null : link.failure);
+  const hasFoundNothing = scan.status === "finished" && scan.devices.length === 0;
+  const startLabel = hasFoundNothing || scan.failure ? "Retry" : "Scan";
+
+  return (
+    <ScreenLayout
+      title="Devices"
+      accessory={
+        <IconButton
+          icon="list"
+          label="Link log"
+          className="-mr-3"
+          onPress={() => navigation.navigate("LinkLog")}
+        />
+      }
+    >
+      <ScrollView contentContainerClassName="gap-5 px-4 pb-2">
+        {connectedDevice && (
+          <Section title="Connected">
+            <ConnectedCard device={connectedDevice} link={link} />
+          </Section>
+        )}
+        {listedKnownDevices.length > 0 && (
+          <Section title="Known">
+            {listedKnownDevices.map((device) => (
+              <DeviceRow
+                key={device.id}
+                device={device}
+                rssi={scan.devices.find(({ id }) => id === device.id)?.rssi ?? null}
+                isKnown
+              />
+            ))}
+          </Section>
+        )}
+        <NearbySection scan={scan} devices={newDevices} hasFoundNothing={hasFoundNothing} />
+        <SupportedDevices />
+      </ScrollView>
+      <View className="gap-2 px-4 py-2">
+        {failure && <FailureNotice failure={failure} />}
+        {isScanRunning(scan) ? (
+          <ActionButton label="Stop scan" onPress={() => rangeLink.stopScan()} />
+        ) : (
+          <ActionButton
+            label={startLabel}
+            variant={connectedDevice ? "secondary" : "primary"}
+            onPress={() => rangeLink.scan()}
+          />
+        )}
+      </View>
+    </ScreenLayout>
+  );
+};

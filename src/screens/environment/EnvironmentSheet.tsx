@@ -1,0 +1,79 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+} from "@gorhom/bottom-sheet";
+import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
+import { Keyboard, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useDialog } from "../../components/dialog";
+import { DISCARD_DIALOG, useBackButton, usePalette } from "../../hooks";
+import { SCRIM_OPACITY } from "../../theme";
+import { EnvironmentForm } from "./EnvironmentForm";
+
+/** Fits the whole form, without the bottom safe area, at the default text size. */
+const PREFERRED_HEIGHT = 690;
+
+/** Opens when it mounts. Calls `onClose` after its closing animation. */
+export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNode => {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const showDialog = useDialog();
+  const [hasUnsavedEdits, setHasUnsavedEdits] = useState(false);
+
+  useEffect(() => sheetRef.current?.present(), []);
+
+  const dismiss = useCallback(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.dismiss();
+  }, []);
+
+  const requestClose = useCallback(async () => {
+    if (!hasUnsavedEdits || (await showDialog(DISCARD_DIALOG))) dismiss();
+  }, [hasUnsavedEdits, showDialog, dismiss]);
+  useBackButton(requestClose);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        style={[props.style, { backgroundColor: palette.scrim }]}
+        opacity={SCRIM_OPACITY}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        // A numeric pressBehavior is a snap index: the sheet stays open and onPress decides.
+        pressBehavior={0}
+        onPress={requestClose}
+        accessible={false}
+      />
+    ),
+    [palette, requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      snapPoints={[Math.min(PREFERRED_HEIGHT + insets.bottom, windowHeight - insets.top)]}
+      topInset={insets.top}
+      enableDynamicSizing={false}
+      enablePanDownToClose={!hasUnsavedEdits}
+      keyboardBlurBehavior="restore"
+      // By default the sheet is one accessibility element, which hides its fields on iOS.
+      accessible={false}
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{ backgroundColor: palette.background, borderRadius: 0 }}
+      handleStyle={{ borderTopWidth: 2, borderColor: palette.foreground, paddingBottom: 0 }}
+      handleIndicatorStyle={{ backgroundColor: palette.muted, borderRadius: 0, width: 48 }}
+      onDismiss={onClose}
+    >
+      <EnvironmentForm
+        onDirtyChange={setHasUnsavedEdits}
+        onRequestClose={requestClose}
+        onSaved={dismiss}
+      />
+    </BottomSheetModal>
+  );
+};

@@ -1,0 +1,1 @@
+export { LinkLogScreen } from "./LinkLogScreen";

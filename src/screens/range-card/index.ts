@@ -1,0 +1,1 @@
+export { RangeCardScreen } from "./RangeCardScreen";

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import { AppText } from "../../../components/app-text";
+import { useElapsedMs } from "../../../hooks";
+import { READING_STALE_AFTER_MS, useStoreValue } from "../../../store";
+import { formatAge } from "../../../units";
+import type { RangeReading } from "../../../validation";
+
+const SCAN_LIVE_DURATION_MS = 2000;
+
+const SOURCE_LABELS: Record<RangeReading["source"], string> = {
+  lrf: "LRF",
+  binoScan: "SCAN",
+  manual: "MANUAL",
+};
+
+const describeAge = (reading: RangeReading, ageMs: number, isRestored: boolean): string => {
+  if (isRestored) return formatAge(ageMs, 0);
+  if (reading.source !== "binoScan") return formatAge(ageMs);
+  return ageMs < SCAN_LIVE_DURATION_MS ? "live" : formatAge(ageMs, 0);
+};
+
+export const ReadingSource = (): ReactNode => {
+  const isTyping = useStoreValue(({ state }) => state.keypadEntry.get() !== null);
+  const isRestored = useStoreValue(({ state }) => state.isReadingRestored.get());
+  const reading = useStoreValue(({ state }) =>
+    state.hasNoTarget.get() || state.keypadEntry.get() ? null : state.lastReading.get(),
+  );
+  const ageMs = useElapsedMs(reading?.receivedAt ?? null);
+
+  const isStale = reading !== null && (isRestored || ageMs >= READING_STALE_AFTER_MS);
+  const readingText =
+    reading &&
+    `${SOURCE_LABELS[reading.source]} ${isStale ? "!" : "·"} ${describeAge(reading, ageMs, isRestored)}`;
+  return (
+    <AppText allowFontScaling={false} size="small" tone={isStale ? "warning" : "muted"}>
+      {isTyping ? SOURCE_LABELS.manual : readingText}
+    </AppText>
+  );
+};
