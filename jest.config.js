@@ -1,18 +1,22 @@
-const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+// d3 is published as ES modules only, and the bottom sheet needs the worklets Babel plugin.
+const TRANSFORMED_PACKAGES = "d3-.*|internmap|@gorhom/bottom-sheet";
 
-// d3-scale and its dependencies are published as ES modules only.
-const ES_MODULE_PACKAGES = "d3-.*|internmap";
-
-const createPlatformProject = (platform) => ({
-  displayName: platform,
-  preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/{src,test}/**/*.test.tsx", "<rootDir>/src/**/*.native.test.ts"],
-  setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
-  fakeTimers: { enableGlobally: true },
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES}|`),
-  ),
-});
+const createPlatformProject = (platform) => {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/{src,test}/**/*.test.tsx", "<rootDir>/src/**/*.native.test.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    fakeTimers: { enableGlobally: true },
+    // Metro bundles this source too. The worklets plugin cannot process the CommonJS build.
+    moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES}|`),
+    ),
+  };
+};
 
 module.exports = {
   // A cold cache transforms modules inside the first test of a file.

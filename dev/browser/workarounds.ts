@@ -14,9 +14,22 @@ const installBackHandler = (): void => {
   });
 };
 
+/** A browser scrolls clipped containers to reveal a focused element, which displaces the sheet. */
+const preventClippedContainerScroll = (): void =>
+  document.addEventListener(
+    "scroll",
+    ({ target }) => {
+      const isClipped =
+        target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden";
+      if (isClipped) target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+
 /** Supplies the phone APIs that react-native-web lacks, so that src/ needs no browser branch. */
 export const installBrowserWorkarounds = (): void => {
   installBackHandler();
+  preventClippedContainerScroll();
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   Object.assign(Share, {
@@ -27,4 +40,6 @@ export const installBrowserWorkarounds = (): void => {
   });
   // A phone draws no focus ring inside a text field.
   document.head.insertAdjacentHTML("beforeend", "<style>input:focus { outline: none }</style>");
+  // Prevents the request for /favicon.ico, which the preview does not have.
+  document.head.insertAdjacentHTML("beforeend", '<link rel="icon" href="data:,">');
 };

@@ -10,7 +10,7 @@ const VARIANTS: Record<ButtonVariant | "disabled", { className: string; tone: Te
   secondary: { className: "border-solid border-foreground bg-background", tone: "foreground" },
   subtle: { className: "border-solid border-border bg-surface", tone: "foreground" },
   destructive: { className: "border-dashed border-warning bg-background", tone: "warning" },
-  disabled: { className: "border-solid border-border bg-background", tone: "muted" },
+  disabled: { className: "border-solid border-border bg-background opacity-60", tone: "muted" },
 };
 
 type Props = Pick<PressableProps, "onPress" | "onPressIn" | "onPressOut" | "className"> & {

@@ -35,7 +35,7 @@ export const SegmentedControl = <Value extends string | number>({
             aria-label={formatOption(option)}
             aria-checked={isSelected}
             onPress={() => onChange(option)}
-            className={`min-h-12 flex-1 items-center justify-center border-y-2 border-r-2 active:opacity-60 ${edgeClass} ${borderClass} ${fillClass}`}
+            className={`min-h-[52px] flex-1 items-center justify-center border-y-2 border-r-2 active:opacity-60 ${edgeClass} ${borderClass} ${fillClass}`}
           >
             <AppText isCompact tone={isSelected ? "background" : "foreground"}>
               {formatOption(option)}

@@ -7,13 +7,22 @@ import { ClockFace } from "./ClockFace";
 /** Near the centre the direction of a touch is undefined, so it is ignored. */
 const DEAD_ZONE_RADIUS = 12;
 
+/** Below the 8 points at which a scroll view or sheet takes the touch. */
+const DRAG_THRESHOLD: [number, number] = [-5, 5];
+
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 const wrapHour = (hour: number): number => (hour + 12) % 12 || 12;
 
-type Props = { size: number; hour: number; onChange: (hour: number) => void };
+type Props = {
+  size: number;
+  hour: number;
+  onChange: (hour: number) => void;
+  /** The parent scrolls. A drag that starts vertically then scrolls and does not turn the wind. */
+  isScrollable: boolean;
+};
 
-export const WindDial = ({ size, hour, onChange }: Props): ReactNode => {
+export const WindDial = ({ size, hour, onChange, isScrollable }: Props): ReactNode => {
   const selectHourAt = ({ x, y }: { x: number; y: number }): void => {
     const offsetRight = x - size / 2;
     const offsetUp = size / 2 - y;
@@ -22,16 +31,17 @@ export const WindDial = ({ size, hour, onChange }: Props): ReactNode => {
     if (touchedHour !== hour) onChange(touchedHour);
   };
 
-  // A minimum distance of 0 takes the touch before an enclosing scroll view or sheet does.
+  const tapGesture = Gesture.Tap().withTestId("wind-dial-tap").runOnJS(true).onStart(selectHourAt);
   const panGesture = Gesture.Pan()
-    .withTestId("wind-dial")
-    .minDistance(0)
+    .withTestId("wind-dial-pan")
+    .activeOffsetX(DRAG_THRESHOLD)
     .runOnJS(true)
-    .onBegin(selectHourAt)
     .onUpdate(selectHourAt);
+  if (isScrollable) panGesture.failOffsetY(DRAG_THRESHOLD);
+  else panGesture.activeOffsetY(DRAG_THRESHOLD);
 
   return (
-    <GestureDetector gesture={panGesture}>
+    <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)}>
       <View
         accessible
         accessibilityRole="adjustable"

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { ActionButton } from "../../components/action-button";
-import { IconButton } from "../../components/icon-button";
 import { ScreenLayout } from "../../components/screen-layout";
 import { Section } from "../../components/section";
 import { isScanRunning } from "../../services/range-link";
@@ -34,10 +33,11 @@ export const DevicesScreen = (): ReactNode => {
     <ScreenLayout
       title="Devices"
       accessory={
-        <IconButton
-          icon="list"
+        <ActionButton
+          isSmall
+          variant="subtle"
           label="Link log"
-          className="-mr-3"
+          className="min-w-24"
           onPress={() => navigation.navigate("LinkLog")}
         />
       }
@@ -63,8 +63,12 @@ export const DevicesScreen = (): ReactNode => {
         <NearbySection scan={scan} devices={newDevices} hasFoundNothing={hasFoundNothing} />
         <SupportedDevices />
       </ScrollView>
-      <View className="gap-2 px-4 py-2">
-        {failure && <FailureNotice failure={failure} />}
+      <View className="max-h-[70%] gap-2 px-4 py-2">
+        {failure && (
+          <ScrollView bounces={false}>
+            <FailureNotice failure={failure} />
+          </ScrollView>
+        )}
         {isScanRunning(scan) ? (
           <ActionButton label="Stop scan" onPress={() => rangeLink.stopScan()} />
         ) : (

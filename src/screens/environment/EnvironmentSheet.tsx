@@ -13,7 +13,7 @@ import { SCRIM_OPACITY } from "../../theme";
 import { EnvironmentForm } from "./EnvironmentForm";
 
 /** Fits the whole form, without the bottom safe area, at the default text size. */
-const PREFERRED_HEIGHT = 690;
+const PREFERRED_HEIGHT = 724;
 
 /** Opens when it mounts. Calls `onClose` after its closing animation. */
 export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNode => {

@@ -9,7 +9,7 @@ import { Section } from "../../components/section";
 import { WindDial } from "../../components/wind-dial";
 import type { EnvironmentFormValues, NumberField } from "../../validation";
 
-const DIAL_SIZE = 168;
+const DIAL_SIZE = 156;
 
 export const WindSection = ({ speedField }: { speedField: NumberField }): ReactNode => {
   const {
@@ -18,7 +18,7 @@ export const WindSection = ({ speedField }: { speedField: NumberField }): ReactN
   return (
     <Section title="Wind">
       <View className="flex-row items-center gap-3">
-        <WindDial size={DIAL_SIZE} hour={hour} onChange={onChange} />
+        <WindDial size={DIAL_SIZE} hour={hour} onChange={onChange} isScrollable />
         <View className="flex-1 gap-2">
           <NumberInput name="windSpeedMs" label="Wind speed" field={speedField} />
           <View>

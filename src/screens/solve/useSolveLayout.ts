@@ -11,7 +11,7 @@ const RANGE_WIDTH_RATIO = 0.6;
 const ELEVATION_WIDTH_RATIO = 0.55;
 
 /** The height of everything on Solve except the readouts, including the tab bar. */
-const OTHER_CONTENT_HEIGHT = 542;
+const OTHER_CONTENT_HEIGHT = 552;
 const MIN_READOUT_HEIGHT = 136;
 const MAX_READOUT_HEIGHT = 300;
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { ActionButton } from "../../../components/action-button";
 import { useStore, useStoreValue } from "../../../store";
-import { isAtZero, type TurretPosition, ZERO_POSITION } from "../../../validation";
+import { type TurretPosition, ZERO_POSITION } from "../../../validation";
 import { getClicks, getSolution } from "../solutionDisplay";
 import { formatPosition } from "./formatPosition";
 import { UndoBar, type UndoOffer } from "./UndoBar";
@@ -36,26 +36,28 @@ export const DialButtons = ({ profileId }: { profileId: string }): ReactNode => 
     }, PRESS_CANCEL_DELAY_MS);
   };
 
+  const changePosition = (position: TurretPosition): void => {
+    const message = `Marked: ${formatPosition(position)}`;
+    // The second tap of a double tap must not replace the offer to undo the first.
+    if (message === undoOffer?.message) return;
+    setUndoOffer({ message, undo: actions.setDialedPosition(profileId, position) });
+  };
+
   const markAsDialed = (): void => {
     // A screen reader activates the button without onPressIn.
     const position = positionAtPressIn.current ?? displayedPosition;
     positionAtPressIn.current = null;
-    if (!position) return;
-    const undo = actions.setDialedPosition(profileId, position);
-    setUndoOffer({ message: `Marked: ${formatPosition(position)}`, undo });
-  };
-
-  const resetToZero = (): void => {
-    // A second tap must not replace the offer to undo the first.
-    if (isAtZero(selectors.getDialedPosition(profileId) ?? ZERO_POSITION)) return;
-    const undo = actions.setDialedPosition(profileId, ZERO_POSITION);
-    setUndoOffer({ message: "Turrets marked at zero", undo });
+    if (position) changePosition(position);
   };
 
   return (
     <>
       <View className="flex-row gap-2 px-4 py-2">
-        <ActionButton label="Reset to zero" className="flex-[4]" onPress={resetToZero} />
+        <ActionButton
+          label="Reset to zero"
+          className="flex-[4]"
+          onPress={() => changePosition(ZERO_POSITION)}
+        />
         <ActionButton
           label="Mark as dialed"
           variant="primary"

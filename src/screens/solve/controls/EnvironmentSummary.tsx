@@ -35,7 +35,9 @@ export const EnvironmentSummary = ({ onPress }: { onPress: () => void }): ReactN
     >
       <View className="flex-1 gap-0.5">
         {isUnset ? (
-          <WarningText isCompact>{UNSET_MESSAGE}</WarningText>
+          <View className="max-w-[134px]">
+            <WarningText isCompact>{UNSET_MESSAGE}</WarningText>
+          </View>
         ) : (
           <>
             <FittedText {...lineProps}>{airText}</FittedText>

@@ -16,7 +16,7 @@ import {
   formatWithSymbol,
 } from "../../../units";
 import { LIMITS } from "../../../validation";
-import { CHART_HEIGHT, WIND_COLUMN_WIDTH } from "../useSolveLayout";
+import { CHART_HEIGHT, useSolveLayout, WIND_COLUMN_WIDTH } from "../useSolveLayout";
 
 const STEP_BUTTON_CLASSES = "border-2 border-border bg-surface";
 
@@ -35,6 +35,7 @@ export const WindControls = (): ReactNode => {
   const environment = useStoreValue(({ state }) => state.environment.get());
   const { windSpeedMs, windDirClock, windUpdatedAt } = environment;
   const { windSpeed: unit } = useDisplayUnits();
+  const { isShortScreen } = useSolveLayout();
 
   /** Steps to the adjacent whole number in display units. */
   const stepSpeed = (step: 1 | -1): void => {
@@ -51,6 +52,7 @@ export const WindControls = (): ReactNode => {
         <WindDial
           size={CHART_HEIGHT}
           hour={windDirClock}
+          isScrollable={isShortScreen}
           onChange={(hour) => actions.setWind({ windDirClock: hour })}
         />
         {windSpeedMs > 0 && <StaleWindTag updatedAt={windUpdatedAt} />}

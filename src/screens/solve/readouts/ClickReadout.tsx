@@ -9,7 +9,7 @@ import type { AdjustMode, Profile } from "../../../validation";
 const MAX_CLICKS_FONT_SIZE = 120;
 /** Borders, padding, the title row and the footer row. */
 const RESERVED_HEIGHT = 52;
-const RESERVED_WIDTH = 12;
+const RESERVED_WIDTH = 16;
 
 const AXES = {
   elevation: { name: "Elevation", fillClass: "bg-block", tone: "onBlock" },

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { AppText } from "../../../components/app-text";
+import { FittedText } from "../../../components/app-text";
 import { useElapsedMs } from "../../../hooks";
 import { READING_STALE_AFTER_MS, useStoreValue } from "../../../store";
 import { formatAge } from "../../../units";
@@ -20,7 +20,7 @@ const describeAge = (reading: RangeReading, ageMs: number, isRestored: boolean):
   return ageMs < SCAN_LIVE_DURATION_MS ? "live" : formatAge(ageMs, 0);
 };
 
-export const ReadingSource = (): ReactNode => {
+export const ReadingSource = ({ maxWidth }: { maxWidth: number }): ReactNode => {
   const isTyping = useStoreValue(({ state }) => state.keypadEntry.get() !== null);
   const isRestored = useStoreValue(({ state }) => state.isReadingRestored.get());
   const reading = useStoreValue(({ state }) =>
@@ -28,13 +28,19 @@ export const ReadingSource = (): ReactNode => {
   );
   const ageMs = useElapsedMs(reading?.receivedAt ?? null);
 
-  const isStale = reading !== null && (isRestored || ageMs >= READING_STALE_AFTER_MS);
-  const readingText =
-    reading &&
-    `${SOURCE_LABELS[reading.source]} ${isStale ? "!" : "·"} ${describeAge(reading, ageMs, isRestored)}`;
+  const lineProps = { maxFontSize: 18, maxWidth };
+  if (isTyping)
+    return (
+      <FittedText {...lineProps} tone="muted">
+        {SOURCE_LABELS.manual}
+      </FittedText>
+    );
+  if (!reading) return null;
+
+  const isStale = isRestored || ageMs >= READING_STALE_AFTER_MS;
   return (
-    <AppText allowFontScaling={false} size="small" tone={isStale ? "warning" : "muted"}>
-      {isTyping ? SOURCE_LABELS.manual : readingText}
-    </AppText>
+    <FittedText {...lineProps} tone={isStale ? "warning" : "muted"}>
+      {`${SOURCE_LABELS[reading.source]} ${isStale ? "!" : "·"} ${describeAge(reading, ageMs, isRestored)}`}
+    </FittedText>
   );
 };

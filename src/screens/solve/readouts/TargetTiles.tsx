@@ -16,6 +16,8 @@ const VALUE_FONT_SIZE = 42;
 const NO_VALUE = "–";
 /** Borders, padding and the element beside the value. */
 const RESERVED_WIDTH = 48;
+/** Borders, padding and the word RANGE. */
+const RANGE_LABEL_WIDTH = 66;
 
 export const TargetTiles = (): ReactNode => {
   const { actions } = useStore();
@@ -54,8 +56,8 @@ export const TargetTiles = (): ReactNode => {
           </View>
         </Pressable>
         {/* A sibling of the button, so that a screen reader reaches it. */}
-        <View className="pointer-events-none absolute right-2.5 top-1.5">
-          <ReadingSource />
+        <View className="pointer-events-none absolute right-2.5 top-[7px]">
+          <ReadingSource maxWidth={rangeWidth - RANGE_LABEL_WIDTH} />
         </View>
       </View>
       <Pressable
