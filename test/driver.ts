@@ -80,8 +80,7 @@ export const waitForSheet = () => advanceTime(SHEET_ANIMATION_MS);
 
 /** The test renderer has no layout, and the sheet animates only after it has been measured. */
 const simulateLayout = (componentName, height) => {
-  // The first match is the provider's own container.
-  const component = screen.UNSAFE_root.findAll(({ type }) => type.name === componentName).at(-1);
+  const [component] = screen.UNSAFE_root.findAll(({ type }) => type.name === componentName);
   const view = component.findAll(({ props }) => props.onLayout)[0];
   fireEvent(view, "layout", { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
 };

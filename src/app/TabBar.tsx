@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "../components/icon";
@@ -7,12 +7,36 @@ import { Tag } from "../components/tag";
 import type { TabRoutes } from "../screens/routes";
 import { useStoreValue } from "../store";
 
-const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
+type Tab = { name: keyof TabRoutes; icon: IconName };
+
+const TABS: Tab[] = [
   { name: "Solve", icon: "reticle" },
   { name: "Profiles", icon: "bullet" },
   { name: "Devices", icon: "bluetooth" },
   { name: "Settings", icon: "sliders" },
 ];
+
+type TabButtonProps = Tab & Pick<BottomTabBarProps, "navigation"> & { isSelected: boolean };
+
+const TabButton = memo(function TabButton({
+  name,
+  icon,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactNode {
+  return (
+    <Pressable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      className="h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
+    >
+      <Icon name={icon} tone={isSelected ? "foreground" : "muted"} />
+      <Tag label={name.toUpperCase()} variant={isSelected ? "filled" : "plain"} />
+    </Pressable>
+  );
+});
 
 export const TabBar = ({ state: tabState, navigation, insets }: BottomTabBarProps): ReactNode => {
   const isKeypadOpen = useStoreValue(({ state }) => state.keypadEntry.get() !== null);
@@ -24,22 +48,14 @@ export const TabBar = ({ state: tabState, navigation, insets }: BottomTabBarProp
       className="flex-row border-t-2 border-border bg-background"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ name, icon }) => {
-        const isSelected = tabState.routes[tabState.index]?.name === name;
-        return (
-          <Pressable
-            key={name}
-            role="tab"
-            aria-label={name}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            className="h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
-          >
-            <Icon name={icon} tone={isSelected ? "foreground" : "muted"} />
-            <Tag label={name.toUpperCase()} variant={isSelected ? "filled" : "plain"} />
-          </Pressable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.name}
+          {...tab}
+          isSelected={tabState.routes[tabState.index]?.name === tab.name}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 };

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 
 const SIZE_CLASSES = {
@@ -39,7 +39,8 @@ type Props = TextProps & {
   isCompact?: boolean;
 };
 
-export const AppText = ({
+/** Memoized, so that a label does not re-render with the value beside it. */
+export const AppText = memo(function AppText({
   size = "body",
   tone = "foreground",
   family = "text",
@@ -47,12 +48,14 @@ export const AppText = ({
   className = "",
   style,
   ...textProps
-}: Props): ReactNode => (
-  <Text
-    className={`${FAMILY_CLASSES[family]} ${SIZE_CLASSES[size]} ${TONE_CLASSES[tone]} ${className}`}
-    style={[BASE_TEXT_STYLE, style]}
-    maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-    numberOfLines={isCompact ? 1 : undefined}
-    {...textProps}
-  />
-);
+}: Props): ReactNode {
+  return (
+    <Text
+      className={`${FAMILY_CLASSES[family]} ${SIZE_CLASSES[size]} ${TONE_CLASSES[tone]} ${className}`}
+      style={[BASE_TEXT_STYLE, style]}
+      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      numberOfLines={isCompact ? 1 : undefined}
+      {...textProps}
+    />
+  );
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { NUMERIC_GLYPH_WIDTH_EM, TEXT_GLYPH_WIDTH_EM } from "../../theme";
 import { AppText, type TextFamily, type TextTone } from "./AppText";
@@ -14,13 +14,13 @@ type Props = {
 };
 
 /** One line that shrinks to fit `maxWidth`, so that a number is never truncated. */
-export const FittedText = ({
+export const FittedText = memo(function FittedText({
   children,
   maxWidth,
   maxFontSize,
   family = "text",
   tone,
-}: Props): ReactNode => {
+}: Props): ReactNode {
   const fittingSize = Math.floor(maxWidth / (children.length * GLYPH_WIDTH_EM[family]));
   return (
     <AppText
@@ -32,4 +32,4 @@ export const FittedText = ({
       {children}
     </AppText>
   );
-};
+});

@@ -3,10 +3,9 @@ import Svg, { Path } from "react-native-svg";
 
 import { usePalette } from "../../hooks/usePalette";
 import type { ColorToken } from "../../theme";
-import { OUTLINE_ICON_PATHS, SOLID_ICON_PATHS } from "./iconPaths";
+import { OUTLINE_ICON_PATHS, SOLID_ICON_PATHS, VIEW_BOX_SIZE } from "./iconPaths";
 
 const ICON_PATHS = { ...OUTLINE_ICON_PATHS, ...SOLID_ICON_PATHS };
-const VIEW_BOX_SIZE = 24;
 const STROKE_WIDTH = 2;
 
 export type IconName = keyof typeof ICON_PATHS;

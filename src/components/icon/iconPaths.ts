@@ -1,4 +1,7 @@
-/** SVG paths in a 24 × 24 view box. */
+import { createArrowPath } from "./arrowPath";
+
+export const VIEW_BOX_SIZE = 24;
+
 export const OUTLINE_ICON_PATHS = {
   reticle: "M4 12a8 8 0 1 0 16 0a8 8 0 1 0-16 0M12 1v7M12 16v7M1 12h7M16 12h7",
   bullet: "M12 2.5L8.5 10v11.5h7V10zM8.5 18h7",
@@ -18,8 +21,8 @@ export const OUTLINE_ICON_PATHS = {
 };
 
 export const SOLID_ICON_PATHS = {
-  UP: "M12 1l11 11h-6.5v11h-9V12H1z",
-  DOWN: "M12 23l11-11h-6.5V1h-9v11H1z",
-  LEFT: "M1 12L12 1v6.5h11v9H12V23z",
-  RIGHT: "M23 12L12 1v6.5H1v9h11V23z",
+  UP: createArrowPath("UP", VIEW_BOX_SIZE),
+  DOWN: createArrowPath("DOWN", VIEW_BOX_SIZE),
+  LEFT: createArrowPath("LEFT", VIEW_BOX_SIZE),
+  RIGHT: createArrowPath("RIGHT", VIEW_BOX_SIZE),
 };

@@ -1,1 +1,2 @@
+export { createArrowPath } from "./arrowPath";
 export { Icon, type IconName } from "./Icon";

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 
 import { usePalette } from "../../hooks";
@@ -6,6 +6,26 @@ import { FONT_FAMILIES } from "../../theme";
 
 const HOURS = Array.from({ length: 12 }, (_, index) => index + 1);
 const DEGREES_PER_HOUR = 30;
+const LABEL_FONT_SIZE = 16;
+/** Moves the baseline down, so that the digits are centred on their point. */
+const LABEL_BASELINE_OFFSET = 4.5;
+
+type HourLabelProps = { hour: number; radius: number; color: string };
+
+const HourLabel = memo(function HourLabel({ hour, radius, color }: HourLabelProps): ReactNode {
+  return (
+    <SvgText
+      x={radius * Math.sin((hour * Math.PI) / 6)}
+      y={-radius * Math.cos((hour * Math.PI) / 6) + LABEL_BASELINE_OFFSET}
+      textAnchor="middle"
+      fontFamily={FONT_FAMILIES.text}
+      fontSize={LABEL_FONT_SIZE}
+      fill={color}
+    >
+      {hour}
+    </SvgText>
+  );
+});
 
 type Props = { size: number; hour: number };
 
@@ -16,7 +36,6 @@ export const ClockFace = ({ size, hour }: Props): ReactNode => {
   const markerRadius = size / 12;
   const labelRadius = radius - markerRadius - 3;
   const arrowRadius = labelRadius - markerRadius - 2;
-  const fontSize = Math.max(16, Math.round(size / 9));
 
   return (
     <Svg width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`} aria-hidden>
@@ -33,17 +52,12 @@ export const ClockFace = ({ size, hour }: Props): ReactNode => {
         <Path d={`M-2.5 ${-arrowRadius}h5V${arrowRadius - 14}H10L0 ${arrowRadius}l-10 -14h7.5z`} />
       </G>
       {HOURS.map((labelHour) => (
-        <SvgText
+        <HourLabel
           key={labelHour}
-          x={labelRadius * Math.sin((labelHour * Math.PI) / 6)}
-          y={-labelRadius * Math.cos((labelHour * Math.PI) / 6) + fontSize * 0.28}
-          textAnchor="middle"
-          fontFamily={FONT_FAMILIES.text}
-          fontSize={fontSize}
-          fill={labelHour === hour ? palette.background : palette.muted}
-        >
-          {labelHour}
-        </SvgText>
+          hour={labelHour}
+          radius={labelRadius}
+          color={labelHour === hour ? palette.background : palette.muted}
+        />
       ))}
     </Svg>
   );

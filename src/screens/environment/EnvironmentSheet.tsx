@@ -4,7 +4,7 @@ import {
   BottomSheetModal,
 } from "@gorhom/bottom-sheet";
 import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
-import { Keyboard, useWindowDimensions } from "react-native";
+import { Keyboard, Pressable, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDialog } from "../../components/dialog";
@@ -23,6 +23,7 @@ export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNod
   const { height: windowHeight } = useWindowDimensions();
   const showDialog = useDialog();
   const [hasUnsavedEdits, setHasUnsavedEdits] = useState(false);
+  const hasUnsavedEditsRef = useRef(false);
 
   useEffect(() => sheetRef.current?.present(), []);
 
@@ -31,9 +32,15 @@ export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNod
     sheetRef.current?.dismiss();
   }, []);
 
+  const handleDirtyChange = useCallback((isDirty: boolean) => {
+    hasUnsavedEditsRef.current = isDirty;
+    setHasUnsavedEdits(isDirty);
+  }, []);
+
+  // Reads the ref, because a new identity would remount the backdrop.
   const requestClose = useCallback(async () => {
-    if (!hasUnsavedEdits || (await showDialog(DISCARD_DIALOG))) dismiss();
-  }, [hasUnsavedEdits, showDialog, dismiss]);
+    if (!hasUnsavedEditsRef.current || (await showDialog(DISCARD_DIALOG))) dismiss();
+  }, [showDialog, dismiss]);
   useBackButton(requestClose);
 
   const renderBackdrop = useCallback(
@@ -44,11 +51,12 @@ export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNod
         opacity={SCRIM_OPACITY}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        // A numeric pressBehavior is a snap index: the sheet stays open and onPress decides.
-        pressBehavior={0}
-        onPress={requestClose}
+        // The built-in press behaviors cannot ask before closing.
+        pressBehavior="none"
         accessible={false}
-      />
+      >
+        <Pressable aria-hidden className="flex-1" onPress={requestClose} />
+      </BottomSheetBackdrop>
     ),
     [palette, requestClose],
   );
@@ -70,7 +78,7 @@ export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNod
       onDismiss={onClose}
     >
       <EnvironmentForm
-        onDirtyChange={setHasUnsavedEdits}
+        onDirtyChange={handleDirtyChange}
         onRequestClose={requestClose}
         onSaved={dismiss}
       />

@@ -1,27 +1,27 @@
 import { type ReactNode, useCallback, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { ActionButton } from "../../components/action-button";
-import { AppText } from "../../components/app-text";
-import { ConditionsNote } from "../../components/conditions";
-import { HintText } from "../../components/hint-text";
 import { Icon } from "../../components/icon";
 import { MessagePanel } from "../../components/message-panel";
 import { StackScreenLayout } from "../../components/screen-layout";
-import { SegmentedControl } from "../../components/segmented-control";
-import { useDisplayUnits, useShareText } from "../../hooks";
+import { useDisplayUnits, usePalette, useShareText } from "../../hooks";
 import { type SolverContext, useStore, useStoreValue } from "../../store";
 import { convertToDisplay } from "../../units";
 import { useAppNavigation } from "../routes";
-import { STEP_SIZES, type StepSize } from "./rangeCardRows";
+import { useCardGrid } from "./cardGrid";
+import { RangeCardHeader } from "./RangeCardHeader";
+import type { StepSize } from "./rangeCardRows";
 import { RangeCardRowView } from "./RangeCardRowView";
-import { formatCardTitle, formatRangeCard, getColumnHeaders } from "./rangeCardText";
+import { formatRangeCard } from "./rangeCardText";
 import { useRangeCardRows } from "./useRangeCardRows";
 
 export const RangeCardView = ({ context }: { context: SolverContext }): ReactNode => {
   const navigation = useAppNavigation();
   const { actions } = useStore();
   const units = useDisplayUnits();
+  const grid = useCardGrid();
+  const palette = usePalette();
   const shareText = useShareText();
   const [stepSize, setStepSize] = useState<StepSize>(100);
   const { rows, isComplete } = useRangeCardRows(context, stepSize);
@@ -54,39 +54,15 @@ export const RangeCardView = ({ context }: { context: SolverContext }): ReactNod
 
   return (
     <StackScreenLayout title="Range card" footer={footer}>
-      <View className="gap-2 px-4">
-        <View>
-          <HintText>{formatCardTitle(context.profile)}</HintText>
-          <ConditionsNote environment={context.environment} />
-        </View>
-        <SegmentedControl
-          label="Step"
-          options={STEP_SIZES}
-          value={stepSize}
-          onChange={setStepSize}
-          formatOption={(size) => `${size} ${units.distance.symbol}`}
-        />
-        <View className="flex-row border-b-2 border-border pb-1 pl-0.5 pr-2">
-          {getColumnHeaders(units).map(({ title, unit }) => (
-            <AppText
-              key={title}
-              isCompact
-              numberOfLines={2}
-              size="small"
-              tone="muted"
-              className="flex-1 text-right"
-            >
-              {`${title}\n${unit}`}
-            </AppText>
-          ))}
-        </View>
-      </View>
+      <RangeCardHeader context={context} stepSize={stepSize} onStepSizeChange={setStepSize} />
       <ScrollView contentContainerClassName="grow px-4">
         {rows.map((row, index) => (
           <RangeCardRowView
             key={index}
             row={row}
             units={units}
+            grid={grid}
+            palette={palette}
             isNearestTarget={index === nearestRowIndex}
             isStriped={index % 2 === 1}
             onSelect={selectDistance}

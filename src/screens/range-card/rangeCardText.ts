@@ -4,6 +4,8 @@ import { type DisplayUnits, formatClicks, formatValue } from "../../units";
 import type { Profile } from "../../validation";
 import type { RangeCardRow } from "./rangeCardRows";
 
+const COLUMN_GAP = 2;
+
 export const formatCardTitle = ({ name, clickValue, turretUnit }: Profile): string =>
   `${name} · ${clickValue} ${turretUnit} clicks from zero · level`;
 
@@ -25,6 +27,9 @@ export const formatCells = ({ distanceM, solution }: RangeCardRow, units: Displa
   formatValue(solution.energyAtTargetJ, units.energy),
 ];
 
+export const alignCells = (cells: readonly string[], columnWidths: readonly number[]): string =>
+  cells.map((cell, column) => cell.padStart(columnWidths[column] ?? 0)).join("");
+
 /** The card as plain text, with right-aligned columns. */
 export const formatRangeCard = (
   { profile, environment }: SolverContext,
@@ -34,21 +39,21 @@ export const formatRangeCard = (
   const headers = getColumnHeaders(units);
   const headerLines = [headers.map(({ title }) => title), headers.map(({ unit }) => unit)];
   const allLines = [...headerLines, ...rows.map((row) => formatCells(row, units))];
-  const columnWidths = headers.map((_, column) =>
-    Math.max(...allLines.map((cells) => cells[column]?.length ?? 0)),
+  const columnWidths = headers.map(
+    (_, column) =>
+      Math.max(...allLines.map((cells) => cells[column]?.length ?? 0)) +
+      (column > 0 ? COLUMN_GAP : 0),
   );
-  const alignCells = (cells: readonly string[]): string =>
-    cells.map((cell, column) => cell.padStart(columnWidths[column] ?? 0)).join("  ");
 
   return [
     "Turretline range card",
     formatCardTitle(profile),
     formatConditions(environment, units),
     "",
-    ...headerLines.map(alignCells),
+    ...headerLines.map((cells) => alignCells(cells, columnWidths)),
     ...rows.flatMap((row) => [
       ...row.notes.map((note) => `! ${note}`),
-      alignCells(formatCells(row, units)),
+      alignCells(formatCells(row, units), columnWidths),
     ]),
   ].join("\n");
 };

@@ -1,51 +1,52 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 
 import { useDisplayUnits } from "../../hooks";
 import type { SolverContext } from "../../store";
 import type { DisplayUnit } from "../../units";
 import { computeNextRow, type RangeCardRow, type StepSize } from "./rangeCardRows";
 
-/** A batch ends at either bound: the first limits rendering, the second limits solving. */
-const MAX_BATCH_ROW_COUNT = 8;
-const MAX_BATCH_DURATION_MS = 8;
+/** The first batch renders synchronously. React renders the later ones in interruptible slices. */
+const FIRST_BATCH_ROW_COUNT = 6;
+const LATER_BATCH_ROW_COUNT = 20;
+const MAX_BATCH_DURATION_MS = 16;
 
-type Progress = { rows: readonly RangeCardRow[]; isComplete: boolean };
-
-const appendBatch = (
-  context: SolverContext,
-  previousRows: readonly RangeCardRow[],
-  stepSize: StepSize,
-  distanceUnit: DisplayUnit,
-): Progress => {
-  const rows = [...previousRows];
-  const deadline = performance.now() + MAX_BATCH_DURATION_MS;
-  do {
-    const row = computeNextRow(context, rows, stepSize, distanceUnit);
-    if (!row) return { rows, isComplete: true };
-    rows.push(row);
-  } while (rows.length - previousRows.length < MAX_BATCH_ROW_COUNT && performance.now() < deadline);
-  return { rows, isComplete: false };
+type Card = {
+  context: SolverContext;
+  stepSize: StepSize;
+  unit: DisplayUnit;
+  rows: readonly RangeCardRow[];
+  isComplete: boolean;
 };
 
-/** Computes the first batch during render, and each later one in its own task. */
-export const useRangeCardRows = (context: SolverContext, stepSize: StepSize): Progress => {
+const appendBatch = (card: Card, maxRowCount: number): Card => {
+  const rows = [...card.rows];
+  const deadlineMs = performance.now() + MAX_BATCH_DURATION_MS;
+  do {
+    const row = computeNextRow(card.context, rows, card.stepSize, card.unit);
+    if (!row) return { ...card, rows, isComplete: true };
+    rows.push(row);
+  } while (rows.length - card.rows.length < maxRowCount && performance.now() < deadlineMs);
+  return { ...card, rows };
+};
+
+/** Solves the card in batches, each in its own task, so that it never blocks a tap. */
+export const useRangeCardRows = (
+  context: SolverContext,
+  stepSize: StepSize,
+): Pick<Card, "rows" | "isComplete"> => {
   const { distance: unit } = useDisplayUnits();
-  const startCard = () => ({
-    context,
-    stepSize,
-    unit,
-    ...appendBatch(context, [], stepSize, unit),
-  });
-  const [card, setCard] = useState(startCard);
+  const createCard = (): Card =>
+    appendBatch({ context, stepSize, unit, rows: [], isComplete: false }, FIRST_BATCH_ROW_COUNT);
+  const [card, setCard] = useState(createCard);
   if (card.context !== context || card.stepSize !== stepSize || card.unit !== unit) {
-    setCard(startCard());
+    setCard(createCard());
   }
 
   useEffect(() => {
     if (card.isComplete) return;
     const timer = setTimeout(() => {
-      const progress = appendBatch(card.context, card.rows, card.stepSize, card.unit);
-      setCard({ ...card, ...progress });
+      const extendedCard = appendBatch(card, LATER_BATCH_ROW_COUNT);
+      startTransition(() => setCard((current) => (current === card ? extendedCard : current)));
     });
     return () => clearTimeout(timer);
   }, [card]);

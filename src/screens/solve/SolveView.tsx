@@ -43,24 +43,22 @@ export const SolveView = ({ profile }: { profile: Profile }): ReactNode => {
           <SolutionPanel profile={profile} />
           <FlightStats minimumEnergyJ={profile.minimumEnergyJ} />
         </View>
-        {isKeypadOpen ? (
-          <Keypad />
-        ) : (
-          <View className="flex-1">
-            <ScrollView persistentScrollbar bounces={false} contentContainerClassName="gap-2 px-4">
-              <LinkLostNotice />
-              <AdjustModeRow profileId={profile.id} />
-              <View className="flex-row gap-2">
-                <View className="gap-2" style={{ width: chartWidth }}>
-                  <DropChartTile />
-                  <EnvironmentSummary onPress={() => setIsEnvironmentOpen(true)} />
-                </View>
-                <WindControls />
+        {isKeypadOpen && <Keypad />}
+        {/* Stays mounted behind the keypad, so that Done does not wait for it to mount. */}
+        <View className="flex-1" style={{ display: isKeypadOpen ? "none" : "flex" }}>
+          <ScrollView persistentScrollbar bounces={false} contentContainerClassName="gap-2 px-4">
+            <LinkLostNotice />
+            <AdjustModeRow profileId={profile.id} />
+            <View className="flex-row gap-2">
+              <View className="gap-2" style={{ width: chartWidth }}>
+                <DropChartTile />
+                <EnvironmentSummary onPress={() => setIsEnvironmentOpen(true)} />
               </View>
-            </ScrollView>
-            <DialButtons profileId={profile.id} />
-          </View>
-        )}
+              <WindControls />
+            </View>
+          </ScrollView>
+          <DialButtons profileId={profile.id} />
+        </View>
       </View>
       {isEnvironmentOpen && <EnvironmentSheet onClose={() => setIsEnvironmentOpen(false)} />}
     </View>

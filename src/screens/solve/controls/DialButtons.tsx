@@ -14,7 +14,7 @@ const PRESS_CANCEL_DELAY_MS = 250;
 
 export const DialButtons = ({ profileId }: { profileId: string }): ReactNode => {
   const { actions, selectors } = useStore();
-  const solution = useStoreValue(() => getSolution(selectors.getSolutionResult()));
+  const hasClicks = useStoreValue(() => selectors.getSolutionResult()?.kind === "solved");
   const [undoOffer, setUndoOffer] = useState<UndoOffer | null>(null);
   const positionAtPressIn = useRef<TurretPosition | null>(null);
   const pressCancelTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -23,11 +23,14 @@ export const DialButtons = ({ profileId }: { profileId: string }): ReactNode => 
   // Another screen can change the turret unit, which would make the previous position wrong.
   useFocusEffect(useCallback(() => dismissUndo, [dismissUndo]));
 
-  const displayedPosition = solution && getClicks(solution, "absolute");
+  const getDisplayedPosition = (): TurretPosition | null => {
+    const solution = getSolution(selectors.getSolutionResult());
+    return solution && getClicks(solution, "absolute");
+  };
 
   const capturePosition = (): void => {
     clearTimeout(pressCancelTimer.current);
-    positionAtPressIn.current = displayedPosition;
+    positionAtPressIn.current = getDisplayedPosition();
   };
 
   const scheduleCaptureExpiry = (): void => {
@@ -45,7 +48,7 @@ export const DialButtons = ({ profileId }: { profileId: string }): ReactNode => 
 
   const markAsDialed = (): void => {
     // A screen reader activates the button without onPressIn.
-    const position = positionAtPressIn.current ?? displayedPosition;
+    const position = positionAtPressIn.current ?? getDisplayedPosition();
     positionAtPressIn.current = null;
     if (position) changePosition(position);
   };
@@ -62,7 +65,7 @@ export const DialButtons = ({ profileId }: { profileId: string }): ReactNode => 
           label="Mark as dialed"
           variant="primary"
           className="flex-[5]"
-          isDisabled={solution === null}
+          isDisabled={!hasClicks}
           onPressIn={capturePosition}
           onPressOut={scheduleCaptureExpiry}
           onPress={markAsDialed}

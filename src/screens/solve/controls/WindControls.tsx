@@ -30,12 +30,26 @@ const StaleWindTag = ({ updatedAt }: { updatedAt: string | null }): ReactNode =>
   );
 };
 
-export const WindControls = (): ReactNode => {
+const DirectionDial = (): ReactNode => {
   const { actions } = useStore();
   const environment = useStoreValue(({ state }) => state.environment.get());
-  const { windSpeedMs, windDirClock, windUpdatedAt } = environment;
+  return (
+    <View className="items-center justify-center">
+      <WindDial
+        size={CHART_HEIGHT}
+        hour={environment.windDirClock}
+        isScrollable={useSolveLayout().isShortScreen}
+        onChange={(hour) => actions.setWind({ windDirClock: hour })}
+      />
+      {environment.windSpeedMs > 0 && <StaleWindTag updatedAt={environment.windUpdatedAt} />}
+    </View>
+  );
+};
+
+const SpeedStepper = (): ReactNode => {
+  const { actions } = useStore();
+  const windSpeedMs = useStoreValue(({ state }) => state.environment.get().windSpeedMs);
   const { windSpeed: unit } = useDisplayUnits();
-  const { isShortScreen } = useSolveLayout();
 
   /** Steps to the adjacent whole number in display units. */
   const stepSpeed = (step: 1 | -1): void => {
@@ -47,43 +61,39 @@ export const WindControls = (): ReactNode => {
   };
 
   return (
-    <View className="gap-2" style={{ width: WIND_COLUMN_WIDTH }}>
-      <View className="items-center justify-center">
-        <WindDial
-          size={CHART_HEIGHT}
-          hour={windDirClock}
-          isScrollable={isShortScreen}
-          onChange={(hour) => actions.setWind({ windDirClock: hour })}
-        />
-        {windSpeedMs > 0 && <StaleWindTag updatedAt={windUpdatedAt} />}
+    <View className="flex-row">
+      <IconButton
+        icon="minus"
+        label="Less wind"
+        className={STEP_BUTTON_CLASSES}
+        onPress={() => stepSpeed(-1)}
+      />
+      <View
+        accessible
+        role="summary"
+        aria-label={`Wind: ${formatWithSymbol(windSpeedMs, unit)}`}
+        className="flex-1 items-center justify-center"
+      >
+        <AppText allowFontScaling={false} size="large">
+          {formatValue(windSpeedMs, unit)}
+        </AppText>
+        <AppText allowFontScaling={false} size="small" tone="muted">
+          {unit.symbol}
+        </AppText>
       </View>
-      <View className="flex-row">
-        <IconButton
-          icon="minus"
-          label="Less wind"
-          className={STEP_BUTTON_CLASSES}
-          onPress={() => stepSpeed(-1)}
-        />
-        <View
-          accessible
-          role="summary"
-          aria-label={`Wind: ${formatWithSymbol(windSpeedMs, unit)}`}
-          className="flex-1 items-center justify-center"
-        >
-          <AppText allowFontScaling={false} size="large">
-            {formatValue(windSpeedMs, unit)}
-          </AppText>
-          <AppText allowFontScaling={false} size="small" tone="muted">
-            {unit.symbol}
-          </AppText>
-        </View>
-        <IconButton
-          icon="plus"
-          label="More wind"
-          className={STEP_BUTTON_CLASSES}
-          onPress={() => stepSpeed(1)}
-        />
-      </View>
+      <IconButton
+        icon="plus"
+        label="More wind"
+        className={STEP_BUTTON_CLASSES}
+        onPress={() => stepSpeed(1)}
+      />
     </View>
   );
 };
+
+export const WindControls = (): ReactNode => (
+  <View className="gap-2" style={{ width: WIND_COLUMN_WIDTH }}>
+    <DirectionDial />
+    <SpeedStepper />
+  </View>
+);

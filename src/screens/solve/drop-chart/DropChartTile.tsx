@@ -4,8 +4,9 @@ import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/app-text";
 import { HintText } from "../../../components/hint-text";
 import { Icon } from "../../../components/icon";
-import { useDisplayUnits } from "../../../hooks";
-import { useStoreValue } from "../../../store";
+import { useDisplayUnits, useStoreValueAfterPaint } from "../../../hooks";
+import type { SolverContext, Store } from "../../../store";
+import type { Target } from "../../../validation";
 import { useAppNavigation } from "../../routes";
 import { CHART_HEIGHT, useSolveLayout } from "../useSolveLayout";
 import { DropChart } from "./DropChart";
@@ -13,15 +14,35 @@ import { DropChart } from "./DropChart";
 const BORDERS_WIDTH = 4;
 const TITLE_HEIGHT = 22;
 
+const selectSolvedShot = ({
+  selectors,
+}: Store): { context: SolverContext; target: Target } | null => {
+  const context = selectors.getSolverContext();
+  const target = selectors.getTarget();
+  return context && target && selectors.getSolutionResult()?.kind === "solved"
+    ? { context, target }
+    : null;
+};
+
+const TileContent = (): ReactNode => {
+  const { chartWidth } = useSolveLayout();
+  const shot = useStoreValueAfterPaint(selectSolvedShot);
+  return shot ? (
+    <DropChart
+      {...shot}
+      width={chartWidth - BORDERS_WIDTH}
+      height={CHART_HEIGHT - TITLE_HEIGHT - BORDERS_WIDTH}
+    />
+  ) : (
+    <View className="flex-1 justify-center px-2">
+      <HintText isCentered>Tap for the clicks at every range.</HintText>
+    </View>
+  );
+};
+
 export const DropChartTile = (): ReactNode => {
   const navigation = useAppNavigation();
   const units = useDisplayUnits();
-  const { chartWidth } = useSolveLayout();
-  const context = useStoreValue(({ selectors }) => selectors.getSolverContext());
-  const target = useStoreValue(({ selectors }) =>
-    selectors.getSolutionResult()?.kind === "solved" ? selectors.getTarget() : null,
-  );
-
   return (
     <Pressable
       role="button"
@@ -39,18 +60,7 @@ export const DropChartTile = (): ReactNode => {
         </AppText>
         <Icon name="chevronRight" size={14} />
       </View>
-      {context && target ? (
-        <DropChart
-          context={context}
-          target={target}
-          width={chartWidth - BORDERS_WIDTH}
-          height={CHART_HEIGHT - TITLE_HEIGHT - BORDERS_WIDTH}
-        />
-      ) : (
-        <View className="flex-1 justify-center px-2">
-          <HintText isCentered>Tap for the clicks at every range.</HintText>
-        </View>
-      )}
+      <TileContent />
     </Pressable>
   );
 };

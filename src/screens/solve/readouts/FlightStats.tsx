@@ -1,14 +1,18 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Solution } from "../../../ballistics";
 import { AppText } from "../../../components/app-text";
 import { WarningText } from "../../../components/warning";
-import { useDisplayUnits } from "../../../hooks";
-import { useStoreValue } from "../../../store";
+import { useDisplayUnits, useStoreValueAfterPaint } from "../../../hooks";
+import type { Store } from "../../../store";
 import { formatWithSymbol } from "../../../units";
 import { getSolution } from "../solutionDisplay";
 
 const NO_VALUE = "–";
+
+const selectSolution = ({ selectors }: Store): Solution | null =>
+  getSolution(selectors.getSolutionResult());
 
 type StatisticProps = { label: string; value: string; className: string; isWarning?: boolean };
 
@@ -24,7 +28,7 @@ const Statistic = ({ label, value, className, isWarning }: StatisticProps): Reac
 );
 
 export const FlightStats = ({ minimumEnergyJ }: { minimumEnergyJ: number | null }): ReactNode => {
-  const solution = useStoreValue(({ selectors }) => getSolution(selectors.getSolutionResult()));
+  const solution = useStoreValueAfterPaint(selectSolution);
   const units = useDisplayUnits();
   const isEnergyLow = solution !== null && solution.energyAtTargetJ < (minimumEnergyJ ?? 0);
 

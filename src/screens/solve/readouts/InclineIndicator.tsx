@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 
-import { usePalette } from "../../../hooks";
+import { usePalette, useStoreValueAfterPaint } from "../../../hooks";
+import type { Store } from "../../../store";
 
 const WIDTH = 32;
 const HEIGHT = 20;
@@ -10,8 +11,14 @@ const HEIGHT = 20;
 const computeRise = (angleDeg: number): number =>
   Math.sign(angleDeg) * Math.min(3 + Math.abs(angleDeg) / 5, HEIGHT / 2 - 1);
 
-export const InclineIndicator = ({ angleDeg }: { angleDeg: number }): ReactNode => {
+const selectAngle = ({ selectors }: Store): number | null =>
+  selectors.getTarget()?.angleDeg ?? null;
+
+export const InclineIndicator = (): ReactNode => {
   const palette = usePalette();
+  const angleDeg = useStoreValueAfterPaint(selectAngle);
+  if (angleDeg === null) return null;
+
   const origin = `M0 ${HEIGHT / 2}`;
   return (
     <Svg width={WIDTH} height={HEIGHT} aria-hidden>
