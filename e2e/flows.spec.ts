@@ -100,6 +100,17 @@ test("a trued profile gives a shared card with the clicks that hit", async ({ pa
   await expect.poll(() => sharedTexts.join()).toMatch(/600 +UP 76/);
 });
 
+test("the longest range card scrolls to its last row", async ({ page, preview }) => {
+  await preview.open({});
+  await preview.openRangeCard();
+  await preview.choose("25 m");
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(page.getByLabel(/^2000 m: /)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+});
+
 test("the controls respond during a scan", async ({ page, preview }) => {
   await preview.open({ ...TYPICAL_RECORDS, device: BINOCULARS });
   await preview.openTab("Devices");

@@ -1,15 +1,21 @@
-import { useEffect, useState } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 
-const TICK_INTERVAL_MS = 1000;
+const SECOND_MS = 1000;
 
-/** The time since `timestamp`, updated each second. Returns 0 for a null or future timestamp. */
+const computeElapsedMs = (timestamp: string | null): number => {
+  const elapsedMs = timestamp === null ? 0 : Math.max(0, Date.now() - Date.parse(timestamp));
+  return Math.floor(elapsedMs / SECOND_MS) * SECOND_MS;
+};
+
+/** The time since `timestamp`, in whole seconds. Returns 0 for a null or future timestamp. */
 export const useElapsedMs = (timestamp: string | null): number => {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    if (timestamp === null) return;
-    // Restarting the interval aligns the ticks with whole seconds after a new timestamp.
-    const timer = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [timestamp]);
-  return timestamp === null ? 0 : Math.max(0, nowMs - Date.parse(timestamp));
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      // Each new timestamp restarts the interval, which aligns the ticks with its seconds.
+      const timer = timestamp === null ? undefined : setInterval(onTick, SECOND_MS);
+      return () => clearInterval(timer);
+    },
+    [timestamp],
+  );
+  return useSyncExternalStore(subscribe, () => computeElapsedMs(timestamp));
 };

@@ -9,7 +9,7 @@ export const FieldRow = ({ children }: { children: ReactNode }): ReactNode => {
   return (
     <View className={isStacked ? "flex-col gap-2" : "flex-row gap-3"}>
       {Children.toArray(children).map((child, index) => (
-        <View key={index} className={isStacked ? "flex-none" : "flex-1"}>
+        <View key={index} className={isStacked ? "shrink-0" : "flex-1"}>
           {child}
         </View>
       ))}

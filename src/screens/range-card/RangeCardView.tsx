@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useState } from "react";
-import { ScrollView } from "react-native";
+import { FlatList } from "react-native";
 
 import { ActionButton } from "../../components/action-button";
 import { Icon } from "../../components/icon";
@@ -55,11 +55,13 @@ export const RangeCardView = ({ context }: { context: SolverContext }): ReactNod
   return (
     <StackScreenLayout title="Range card" footer={footer}>
       <RangeCardHeader context={context} stepSize={stepSize} onStepSizeChange={setStepSize} />
-      <ScrollView contentContainerClassName="grow px-4">
-        {rows.map((row, index) => (
+      <FlatList
+        key={stepSize}
+        data={rows}
+        keyExtractor={({ distanceM }) => String(distanceM)}
+        renderItem={({ item, index }) => (
           <RangeCardRowView
-            key={index}
-            row={row}
+            row={item}
             units={units}
             grid={grid}
             palette={palette}
@@ -67,15 +69,20 @@ export const RangeCardView = ({ context }: { context: SolverContext }): ReactNod
             isStriped={index % 2 === 1}
             onSelect={selectDistance}
           />
-        ))}
-        {isComplete && rows.length === 0 && (
+        )}
+        initialNumToRender={12}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={16}
+        windowSize={5}
+        contentContainerClassName="grow px-4"
+        ListEmptyComponent={
           <MessagePanel
             illustration={<Icon name="alert" size={72} tone="warning" />}
             title="Out of solver range"
             message="In these conditions the bullet does not reach its zero or the first step. Check the profile."
           />
-        )}
-      </ScrollView>
+        }
+      />
     </StackScreenLayout>
   );
 };

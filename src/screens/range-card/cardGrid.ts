@@ -4,8 +4,8 @@ import { type TextStyle, useWindowDimensions } from "react-native";
 import { PAGE_PADDING, TEXT_GLYPH_WIDTH_EM } from "../../theme";
 
 /**
- * Each row is one line of monospaced text, because an 80-row card of separate cells renders
- * several times slower. These are the column widths in glyphs: range, elevation, windage, speed
+ * Each row is one line of monospaced text, which renders in about half the time of separate
+ * cells. These are the column widths in glyphs: range, elevation, windage, speed
  * and energy.
  */
 export const COLUMN_GLYPH_COUNTS = [5, 8, 8, 6, 7] as const;

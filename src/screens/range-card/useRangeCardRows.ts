@@ -5,10 +5,9 @@ import type { SolverContext } from "../../store";
 import type { DisplayUnit } from "../../units";
 import { computeNextRow, type RangeCardRow, type StepSize } from "./rangeCardRows";
 
-/** The first batch renders synchronously. React renders the later ones in interruptible slices. */
-const FIRST_BATCH_ROW_COUNT = 6;
-const LATER_BATCH_ROW_COUNT = 20;
-const MAX_BATCH_DURATION_MS = 16;
+/** The first batch is solved and rendered in the same task, so it is kept small. */
+const FIRST_BATCH_ROW_COUNT = 4;
+const MAX_BATCH_DURATION_MS = 24;
 
 type Card = {
   context: SolverContext;
@@ -18,14 +17,14 @@ type Card = {
   isComplete: boolean;
 };
 
-const appendBatch = (card: Card, maxRowCount: number): Card => {
+const appendBatch = (card: Card, maxRowCount = Infinity): Card => {
   const rows = [...card.rows];
   const deadlineMs = performance.now() + MAX_BATCH_DURATION_MS;
   do {
     const row = computeNextRow(card.context, rows, card.stepSize, card.unit);
     if (!row) return { ...card, rows, isComplete: true };
     rows.push(row);
-  } while (rows.length - card.rows.length < maxRowCount && performance.now() < deadlineMs);
+  } while (rows.length < maxRowCount && performance.now() < deadlineMs);
   return { ...card, rows };
 };
 
@@ -45,7 +44,8 @@ export const useRangeCardRows = (
   useEffect(() => {
     if (card.isComplete) return;
     const timer = setTimeout(() => {
-      const extendedCard = appendBatch(card, LATER_BATCH_ROW_COUNT);
+      const extendedCard = appendBatch(card);
+      // A transition renders in interruptible slices.
       startTransition(() => setCard((current) => (current === card ? extendedCard : current)));
     });
     return () => clearTimeout(timer);

@@ -36,7 +36,7 @@ export const SolveView = ({ profile }: { profile: Profile }): ReactNode => {
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <View className="flex-1" aria-hidden={isEnvironmentOpen}>
+      <View className="flex-1" collapsable={false} aria-hidden={isEnvironmentOpen}>
         <View className="px-4">
           {!(isKeypadOpen && isShortScreen) && <SolveHeader profileName={profile.name} />}
           <TargetTiles />

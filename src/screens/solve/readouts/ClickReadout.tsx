@@ -3,7 +3,13 @@ import { View } from "react-native";
 
 import { AppText, FittedText } from "../../../components/app-text";
 import { Icon } from "../../../components/icon";
-import { formatClicks, formatNumber, getDialDirection, type TurretAxis } from "../../../units";
+import {
+  type DialDirection,
+  formatClicks,
+  formatNumber,
+  getDialDirection,
+  type TurretAxis,
+} from "../../../units";
 import type { AdjustMode, Profile } from "../../../validation";
 
 const MAX_CLICKS_FONT_SIZE = 120;
@@ -36,6 +42,40 @@ const formatTurretReading = ({ axis, absoluteClicks, mode, profile }: Props): st
   return direction ? `to ${direction} ${angle}` : "to zero";
 };
 
+type TitleRowProps = { axis: TurretAxis; note: string };
+
+const TitleRow = memo(function TitleRow({ axis, note }: TitleRowProps): ReactNode {
+  const { name, tone } = AXES[axis];
+  return (
+    <View className="flex-row justify-between self-stretch px-2">
+      <AppText allowFontScaling={false} size="small" tone={tone} className="uppercase">
+        {name}
+      </AppText>
+      <AppText allowFontScaling={false} size="small" tone={tone}>
+        {note}
+      </AppText>
+    </View>
+  );
+});
+
+type DirectionRowProps = { axis: TurretAxis; direction: DialDirection | null; size: number };
+
+const DirectionRow = memo(function DirectionRow({
+  axis,
+  direction,
+  size,
+}: DirectionRowProps): ReactNode {
+  const { tone } = AXES[axis];
+  return (
+    <View className="flex-row items-center gap-2" style={{ height: size }}>
+      {direction && <Icon name={direction} size={size * 0.8} tone={tone} />}
+      <AppText allowFontScaling={false} tone={tone} style={{ fontSize: size, lineHeight: size }}>
+        {direction}
+      </AppText>
+    </View>
+  );
+});
+
 export const ClickReadout = memo(function ClickReadout(props: Props): ReactNode {
   const { axis, clicks, includesSpinDrift, width, height } = props;
   const { name, fillClass, tone } = AXES[axis];
@@ -54,24 +94,8 @@ export const ClickReadout = memo(function ClickReadout(props: Props): ReactNode 
       className={`items-center justify-between border-2 border-foreground py-1 ${fillClass}`}
       style={{ width, height }}
     >
-      <View className="flex-row justify-between self-stretch px-2">
-        <AppText allowFontScaling={false} size="small" tone={tone} className="uppercase">
-          {name}
-        </AppText>
-        <AppText allowFontScaling={false} size="small" tone={tone}>
-          {includesSpinDrift ? "with spin" : "clicks"}
-        </AppText>
-      </View>
-      <View className="flex-row items-center gap-2" style={{ height: directionSize }}>
-        {direction && (
-          <>
-            <Icon name={direction} size={directionSize * 0.8} tone={tone} />
-            <FittedText tone={tone} maxFontSize={directionSize} maxWidth={contentWidth}>
-              {direction}
-            </FittedText>
-          </>
-        )}
-      </View>
+      <TitleRow axis={axis} note={includesSpinDrift ? "with spin" : "clicks"} />
+      <DirectionRow axis={axis} direction={direction} size={directionSize} />
       <FittedText family="numeric" tone={tone} maxFontSize={clicksSize} maxWidth={contentWidth}>
         {String(Math.abs(clicks))}
       </FittedText>

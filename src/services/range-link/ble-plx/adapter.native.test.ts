@@ -4,7 +4,7 @@ import { BleError, BleManager, installManager } from "../../../../test/blePlxDou
 import { getProtocol } from "../protocols";
 import { createBlePlxTransport } from ".";
 
-jest.mock("react-native-ble-plx", () => require("../../../../test/blePlxDouble"));
+jest.mock("react-native-ble-plx", () => jest.requireActual("../../../../test/blePlxDouble"));
 
 const GATT = getProtocol("uineye");
 const CHARACTERISTIC = { uuid: GATT.notifyCharacteristicUuid.toUpperCase() };
