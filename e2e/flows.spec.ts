@@ -10,11 +10,11 @@ test("a new user gets the clicks for a captured ATN packet, also after a reload"
   page,
   preview,
 }) => {
-  await preview.open(null);
-  await preview.press("Create profile");
-  await preview.choose("G1");
-  await preview.choose("MOA");
-  await preview.fill({
+  await preview.openApp(null);
+  await preview.pressButton("Create profile");
+  await preview.selectOption("G1");
+  await preview.selectOption("MOA");
+  await preview.fillFields({
     Name: "Check rifle",
     "Ballistic coefficient": "0,475",
     "Bullet weight": "168",
@@ -22,10 +22,10 @@ test("a new user gets the clicks for a captured ATN packet, also after a reload"
     "Sight height": "38",
     "Zero range": "100",
   });
-  await preview.press("Save profile");
+  await preview.pressButton("Save profile");
   await preview.openTab("Devices");
-  await preview.press("Scan");
-  await preview.press("ATN LRF, Rangefinder, Disconnected");
+  await preview.pressButton("Scan");
+  await preview.pressButton("ATN LRF, Rangefinder, Disconnected");
   await preview.getButton("Disconnect").waitFor();
   await preview.openTab("Solve");
   await preview.runDevCommand("Captured ATN packet");
@@ -39,7 +39,7 @@ test("a new user gets the clicks for a captured ATN packet, also after a reload"
 });
 
 test("the wind dial takes a tap and a drag", async ({ page, preview }) => {
-  await preview.open({ environment: { windSpeedMs: 5 }, reading: { distanceM: 500 } });
+  await preview.openApp({ environment: { windSpeedMs: 5 }, reading: { distanceM: 500 } });
   const dial = page.getByLabel("Wind direction");
   await dial.click({ position: { x: 115, y: 64 } });
   await expectLabel(page, "Windage: RIGHT 20 clicks");
@@ -53,41 +53,41 @@ test("the wind dial takes a tap and a drag", async ({ page, preview }) => {
 });
 
 test("mountain conditions change the clicks", async ({ page, preview }) => {
-  await preview.open({ reading: { distanceM: 600 } });
+  await preview.openApp({ reading: { distanceM: 600 } });
   await preview.openEnvironment();
-  await preview.fill({ Temperature: "0", Altitude: "2,500" });
-  await preview.press("Save conditions");
+  await preview.fillFields({ Temperature: "0", Altitude: "2,500" });
+  await preview.pressButton("Save conditions");
   await expect(preview.getButton("Environment: 0 °C · 747 hPa, 0 % · 2500 m")).toBeVisible();
   await expect(page.getByLabel(/^Elevation: UP 6[34] clicks/)).toBeVisible();
 });
 
 test("a tap on the backdrop asks before it discards edits", async ({ page, preview }) => {
-  await preview.open({});
+  await preview.openApp({});
   await preview.openEnvironment();
-  await preview.fill({ Temperature: "3" });
+  await preview.fillFields({ Temperature: "3" });
   await page.mouse.click(195, 30);
-  await preview.press("Discard");
+  await preview.pressButton("Discard");
   await expect(preview.getButton("Environment: Standard air – tap to set")).toBeVisible();
 });
 
 test("Save scrolls to the first error", async ({ page, preview }) => {
-  await preview.open({});
+  await preview.openApp({});
   await preview.openTab("Profiles");
-  await preview.press("Menu for Check rifle");
-  await preview.press("Edit");
-  await preview.fill({ "Ballistic coefficient": "4", "Minimum energy": "x" });
-  await preview.press("Save profile");
+  await preview.pressButton("Menu for Check rifle");
+  await preview.pressButton("Edit");
+  await preview.fillFields({ "Ballistic coefficient": "4", "Minimum energy": "x" });
+  await preview.pressButton("Save profile");
   await expect(page.getByText("Enter 0.05 to 1.2.")).toBeInViewport({ ratio: 1 });
 });
 
 test("a trued profile gives a shared card with the clicks that hit", async ({ page, preview }) => {
-  await preview.open({});
+  await preview.openApp({});
   await preview.openTab("Profiles");
-  await preview.press("Menu for Check rifle");
-  await preview.press("True muzzle velocity");
-  await preview.fill({ Range: "600", "Elevation that hit": "76" });
-  await preview.press("Find velocity");
-  await preview.press("Save new velocity");
+  await preview.pressButton("Menu for Check rifle");
+  await preview.pressButton("True muzzle velocity");
+  await preview.fillFields({ Range: "600", "Elevation that hit": "76" });
+  await preview.pressButton("Find velocity");
+  await preview.pressButton("Save new velocity");
   await preview.openTab("Solve");
   await preview.openRangeCard();
 
@@ -96,14 +96,14 @@ test("a trued profile gives a shared card with the clicks that hit", async ({ pa
     sharedTexts.push(dialog.message());
     dialog.dismiss();
   });
-  await preview.press("Share card");
+  await preview.pressButton("Share card");
   await expect.poll(() => sharedTexts.join()).toMatch(/600 +UP 76/);
 });
 
 test("the longest range card scrolls to its last row", async ({ page, preview }) => {
-  await preview.open({});
+  await preview.openApp({});
   await preview.openRangeCard();
-  await preview.choose("25 m");
+  await preview.selectOption("25 m");
   await page.mouse.move(195, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 600);
@@ -112,18 +112,18 @@ test("the longest range card scrolls to its last row", async ({ page, preview })
 });
 
 test("the controls respond during a scan", async ({ page, preview }) => {
-  await preview.open({ ...TYPICAL_RECORDS, device: BINOCULARS });
+  await preview.openApp({ ...TYPICAL_RECORDS, device: BINOCULARS });
   await preview.openTab("Devices");
   await page.getByRole("switch", { name: "Scan mode" }).click();
   await preview.openTab("Solve");
   await preview.runDevCommand("Stream a scan");
   await expect(page.getByText("SCAN · live")).toBeVisible();
-  await preview.press("Mark as dialed");
+  await preview.pressButton("Mark as dialed");
   await expect(page.getByLabel(/^Dialed: UP \d+/)).toBeVisible();
 });
 
 test("nothing moves when the values change or a badge appears", async ({ page, preview }) => {
-  await preview.open(CONNECTED_RECORDS);
+  await preview.openApp(CONNECTED_RECORDS);
   const getBoxes = () =>
     Promise.all(
       [/^Elevation:/, /^Windage:/, /^ENERGY:/, /^Dialed:/, /^Wind direction/].map((label) =>
@@ -140,13 +140,13 @@ test("nothing moves when the values change or a badge appears", async ({ page, p
 test("Solve fits 390 × 844 without scrolling", async ({ page, preview }) => {
   const session = await page.context().newCDPSession(page);
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 47, bottom: 34 } });
-  await preview.open(WORST_CASE_RECORDS);
+  await preview.openApp(WORST_CASE_RECORDS);
   await expect(preview.getButton("More wind")).toBeInViewport({ ratio: 1 });
 });
 
 test("the clicks and Mark as dialed are visible at 360 × 640", async ({ page, preview }) => {
   await page.setViewportSize({ width: 360, height: 640 });
-  await preview.open(WORST_CASE_RECORDS);
+  await preview.openApp(WORST_CASE_RECORDS);
   await expect(page.getByLabel(/^Elevation:/)).toBeInViewport({ ratio: 1 });
   await expect(preview.getButton("Mark as dialed")).toBeInViewport({ ratio: 1 });
 });

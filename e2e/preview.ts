@@ -4,17 +4,17 @@ import { createStorageEntries } from "../test/fixtures/records";
 
 const createPreview = (page) => {
   const getButton = (name) => page.getByRole("button", { name, exact: true });
-  const press = (name) => getButton(name).click();
+  const pressButton = (name) => getButton(name).click();
   const typeKeys = async (text) => {
-    for (const key of text) await press(key === "-" ? "Change sign of angle" : key);
+    for (const key of text) await pressButton(key === "-" ? "Change sign of angle" : key);
   };
 
   return {
     getButton,
-    press,
+    pressButton,
     typeKeys,
     /** Seeds storage on the first load only, so that a reload keeps what the app has written. */
-    open: async (records, rawEntries = {}) => {
+    openApp: async (records, rawEntries = {}) => {
       await page.addInitScript(
         (entries) => {
           if (sessionStorage.getItem("isSeeded")) return;
@@ -30,8 +30,8 @@ const createPreview = (page) => {
       if (records?.device) await getButton("Rangefinder: connected").waitFor();
     },
     openTab: (name) => page.getByRole("tab", { name }).click(),
-    choose: (name) => page.getByRole("radio", { name, exact: true }).click(),
-    fill: async (textsByLabel) => {
+    selectOption: (name) => page.getByRole("radio", { name, exact: true }).click(),
+    fillFields: async (textsByLabel) => {
       for (const [name, text] of Object.entries(textsByLabel)) {
         await page.getByRole("textbox", { name, exact: true }).fill(text);
       }
@@ -39,16 +39,16 @@ const createPreview = (page) => {
     enterRange: async (text) => {
       await page.getByRole("button", { name: /^Range:/ }).click();
       await typeKeys(text);
-      await press("Done");
+      await pressButton("Done");
     },
     openEnvironment: async () => {
       await page.getByRole("button", { name: /^Environment:/ }).click();
       await expect(getButton("Save conditions")).toBeInViewport({ ratio: 1 });
     },
-    openRangeCard: () => press("Drop chart. Open range card"),
+    openRangeCard: () => pressButton("Drop chart. Open range card"),
     runDevCommand: async (label) => {
-      await press("Dev panel");
-      await press(label);
+      await pressButton("Dev panel");
+      await pressButton(label);
     },
     sendShot: (distanceM, angleDeg = 0) =>
       page.evaluate((target) => globalThis.fakeRadio.sendShot(target), { distanceM, angleDeg }),

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { test } from "./preview";
-import { SCENES } from "./scenes";
+import { SCREEN_STATES } from "./screenStates";
 
 const OUTPUT_DIRECTORY = "screenshots";
 const ANIMATION_DURATION_MS = 500;
@@ -43,18 +43,18 @@ for (const [phoneName, themeName] of VARIANTS) {
   test.describe(variantName, () => {
     test.use({ viewport });
 
-    for (const [sceneName, { records, rawEntries, arrange }] of Object.entries(SCENES)) {
-      test(sceneName, async ({ page, preview }) => {
+    for (const [stateName, { records, rawEntries, driveApp }] of Object.entries(SCREEN_STATES)) {
+      test(stateName, async ({ page, preview }) => {
         const session = await page.context().newCDPSession(page);
         await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-        await preview.open(
+        await preview.openApp(
           { ...records, appState: { ...records.appState, themeName } },
           rawEntries,
         );
-        await arrange?.(preview, page);
+        await driveApp?.(preview, page);
         await page.waitForTimeout(ANIMATION_DURATION_MS);
         await page.screenshot({
-          path: `${OUTPUT_DIRECTORY}/${variantName}/${sceneName}.png`,
+          path: `${OUTPUT_DIRECTORY}/${variantName}/${stateName}.png`,
           style: '[aria-label="Dev panel"] { display: none !important }',
         });
         expect(await findUndersizedControls(page)).toEqual([]);

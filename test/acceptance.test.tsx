@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 
 import {
   advanceTime,
-  choose,
+  selectOption,
   enterRange,
   fillCheckProfile,
   getButton,
@@ -13,9 +13,9 @@ import {
   openEnvironment,
   openProfileAction,
   openTab,
-  press,
+  pressButton,
   scanForDevices,
-  toggle,
+  toggleSwitch,
 } from "./driver";
 import { ATN, BINOCULARS } from "./fixtures/devices";
 import { createProfiles } from "./fixtures/records";
@@ -26,11 +26,11 @@ const getUpClicks = () => Number(/^UP (\d+)$/.exec(getElevation())[1]);
 
 test("a captured ATN packet gives the clicks for a newly created profile", async () => {
   const app = await renderApp(null);
-  await press("Create profile");
+  await pressButton("Create profile");
   await fillCheckProfile();
-  await press("Save profile");
+  await pressButton("Save profile");
   await scanForDevices();
-  await press(/^ATN LRF/);
+  await pressButton(/^ATN LRF/);
   await advanceTime(CONNECT_DURATION_MS);
   await openTab("Solve");
 
@@ -67,8 +67,8 @@ test("check 4: 500 m is the same angle in MOA clicks and in MIL clicks", async (
   expect(getElevation()).toBe("UP 52");
 
   await openProfileAction("Check rifle", "Edit");
-  await choose("MIL");
-  await press("Save profile");
+  await selectOption("MIL");
+  await pressButton("Save profile");
   await openTab("Solve");
 
   // 52 clicks of 0.25 MOA are 3.78 MIL.
@@ -79,11 +79,11 @@ test("check 5: relative mode shows UP 6 for 46 clicks after 40 are dialed", asyn
   await renderApp();
   await enterRange("428");
   expect(getElevation()).toBe("UP 40");
-  await press("Mark as dialed");
+  await pressButton("Mark as dialed");
   await enterRange("465");
   expect(getElevation()).toBe("UP 46");
 
-  await choose("RELATIVE");
+  await selectOption("RELATIVE");
 
   expect(getElevation()).toBe("UP 6");
 });
@@ -115,7 +115,7 @@ test("check 7: a rangefinder reading updates Solve with the source LRF", async (
 test("check 8: scan mode follows each reading and keeps the last", async () => {
   const app = await renderApp({ device: BINOCULARS });
   await openTab("Devices");
-  await toggle("Scan mode");
+  await toggleSwitch("Scan mode");
   await openTab("Solve");
 
   for (const distanceM of [300, 450, 612]) {
@@ -124,7 +124,7 @@ test("check 8: scan mode follows each reading and keeps the last", async () => {
     expect(screen.getByText("SCAN · live")).toBeOnTheScreen();
   }
   await openTab("Devices");
-  await toggle("Scan mode");
+  await toggleSwitch("Scan mode");
   await openTab("Solve");
 
   expect(getValue("Range")).toBe("612 m");
@@ -137,7 +137,7 @@ test("check 9: a denied permission gives an explanation and a settings link", as
   await scanForDevices();
 
   expect(screen.getByText(/needs Bluetooth to find your rangefinder/)).toBeOnTheScreen();
-  await press("Open settings");
+  await pressButton("Open settings");
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
@@ -145,7 +145,7 @@ test("check 10: offline weather shows the fallback and keeps the values", async 
   const weatherSource = createWeatherStub({ failure: "offline" });
   await renderApp({ environment: { tempC: 7, pressureHpa: 950 } }, { weatherSource });
   await openEnvironment();
-  await press("Use current weather");
+  await pressButton("Use current weather");
   await advanceTime(10);
 
   expect(screen.getByText("Weather unavailable – enter values manually")).toBeOnTheScreen();
@@ -155,7 +155,7 @@ test("check 10: offline weather shows the fallback and keeps the values", async 
 test("check 11: imperial units change the display and not the clicks", async () => {
   await renderApp({ environment: {}, reading: { distanceM: 500 } });
   await openTab("Settings");
-  await choose("IMPERIAL");
+  await selectOption("IMPERIAL");
   await openTab("Solve");
 
   expect(getValue("Range")).toBe("547 yd");

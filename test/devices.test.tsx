@@ -4,14 +4,14 @@ import { Share } from "react-native";
 
 import {
   advanceTime,
-  choose,
+  selectOption,
   getButton,
   getElevation,
   getValue,
   openTab,
-  press,
+  pressButton,
   scanForDevices,
-  toggle,
+  toggleSwitch,
 } from "./driver";
 import { ATN, BINOCULARS, TERRAPIN, UINEYE } from "./fixtures/devices";
 import { CONNECT_DURATION_MS, renderApp } from "./renderApp";
@@ -59,7 +59,7 @@ describe("scanning", () => {
     const app = await renderApp();
     await scanForDevices();
     await app.configureRadio({ connectFailure: "connectionFailed" });
-    await press(/^ATN LRF/);
+    await pressButton(/^ATN LRF/);
     expect(getButton("ATN LRF, Rangefinder, Connecting")).toBeOnTheScreen();
     await advanceTime(CONNECT_DURATION_MS);
     expect(screen.getByText("Could not connect")).toBeOnTheScreen();
@@ -97,8 +97,8 @@ describe("readings", () => {
     const app = await renderApp({ device: ATN });
     await app.sendPacket("10 01 10 02 0C 00 79 69");
     await scanForDevices();
-    await press("Link log");
-    await press("Share log");
+    await pressButton("Link log");
+    await pressButton("Share log");
     const { message } = share.mock.lastCall[0];
     expect(message).toMatch(/RX 10 01 10 02 0C 00 79 69\n.* MALFORMED checksum mismatch/);
     expect(message).not.toContain(ATN.id);
@@ -117,13 +117,13 @@ describe("lost link", () => {
   test("offers manual entry after the retries", async () => {
     await exhaustRetries(await renderApp({ device: ATN, reading: { distanceM: 500 } }));
     expect(screen.getByText(/^Link lost/)).toBeOnTheScreen();
-    await press("Enter range");
+    await pressButton("Enter range");
     expect(getButton("Done")).toBeOnTheScreen();
   });
 
   test("offers Reconnect after the retries", async () => {
     await exhaustRetries(await renderApp({ device: ATN }));
-    await press("Reconnect");
+    await pressButton("Reconnect");
     await advanceTime(CONNECT_DURATION_MS);
     expect(getValue("Rangefinder")).toBe("connected");
   });
@@ -133,7 +133,7 @@ describe("auto-connect", () => {
   test("uses the last connected device after a restart", async () => {
     const app = await renderApp();
     await scanForDevices();
-    await press(/^Uineye/);
+    await pressButton(/^Uineye/);
     await advanceTime(CONNECT_DURATION_MS);
     await app.restart();
     expect(getButton("Rangefinder: connected")).toHaveTextContent(/Uineye/);
@@ -155,7 +155,7 @@ describe("auto-connect", () => {
   test("does not undo a deliberate disconnect", async () => {
     const app = await renderApp({ device: ATN });
     await openTab("Devices");
-    await press("Disconnect");
+    await pressButton("Disconnect");
     await app.setLifecycleState("active");
     await advanceTime(RETRIES_DURATION_MS);
     expect(getButton("ATN LRF, Rangefinder, Disconnected")).toBeOnTheScreen();
@@ -173,9 +173,9 @@ describe("auto-connect", () => {
   test("does not use a forgotten device", async () => {
     const app = await renderApp({ device: ATN });
     await openTab("Devices");
-    await press("Disconnect");
-    await press("Forget ATN LRF");
-    await press("Forget");
+    await pressButton("Disconnect");
+    await pressButton("Forget ATN LRF");
+    await pressButton("Forget");
     await app.restart();
     expect(getValue("Rangefinder")).toBe("no device");
     expect(app.keyValueStore.readCollection("knownDevice")).toEqual([]);
@@ -186,7 +186,7 @@ describe("scan mode", () => {
   const startScanMode = async () => {
     const app = await renderApp({ device: BINOCULARS });
     await openTab("Devices");
-    await toggle("Scan mode");
+    await toggleSwitch("Scan mode");
     await openTab("Solve");
     await app.sendShot(500);
     return app;
@@ -220,8 +220,8 @@ describe("scan mode", () => {
 
   test("leaves the controls working", async () => {
     const app = await startScanMode();
-    await press("Mark as dialed");
-    await choose("RELATIVE");
+    await pressButton("Mark as dialed");
+    await selectOption("RELATIVE");
     await app.sendShot(465);
     expect(getElevation()).toBe("DOWN 6");
   });
@@ -246,7 +246,7 @@ describe("scan mode", () => {
   test("writes the last reading when it ends", async () => {
     const app = await startScanMode();
     await openTab("Devices");
-    await toggle("Scan mode");
+    await toggleSwitch("Scan mode");
     expect(readStoredDistance(app)).toBe(500);
   });
 });

@@ -2,15 +2,15 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
   advanceTime,
-  choose,
+  selectOption,
   enterRange,
-  fill,
+  fillFields,
   getButton,
   getElevation,
   getValue,
   openProfileAction,
   openTab,
-  press,
+  pressButton,
   skipTime,
 } from "./driver";
 import { ATN } from "./fixtures/devices";
@@ -21,18 +21,18 @@ const DIALED_RECORDS = { position: { elevClicks: 40 }, reading: { distanceM: 500
 
 test("marking twice in relative mode stores absolute clicks", async () => {
   await renderApp();
-  await choose("RELATIVE");
+  await selectOption("RELATIVE");
   await enterRange("428");
-  await press("Mark as dialed");
+  await pressButton("Mark as dialed");
   await enterRange("465");
-  await press("Mark as dialed");
+  await pressButton("Mark as dialed");
   expect(getValue("Dialed")).toBe("UP 46");
   expect(getElevation()).toBe("0");
 });
 
 test("relative mode shows the turret reading that the move ends at", async () => {
   await renderApp(DIALED_RECORDS);
-  await choose("RELATIVE");
+  await selectOption("RELATIVE");
   expect(screen.getByText("to UP 13 MOA")).toBeOnTheScreen();
 });
 
@@ -41,7 +41,7 @@ test("marking stores the solution that was on screen when the finger went down",
   fireEvent(getButton("Mark as dialed"), "pressIn");
   await app.sendShot(612);
   fireEvent(getButton("Mark as dialed"), "pressOut");
-  await press("Mark as dialed");
+  await pressButton("Mark as dialed");
   expect(getValue("Dialed")).toBe("UP 40");
 });
 
@@ -51,7 +51,7 @@ test("a cancelled touch does not affect a later screen-reader activation", async
   fireEvent(getButton("Mark as dialed"), "pressOut");
   await advanceTime(1000);
   await app.sendShot(500);
-  await press("Mark as dialed");
+  await pressButton("Mark as dialed");
   expect(getValue("Dialed")).toBe("UP 52");
 });
 
@@ -60,9 +60,9 @@ test.each([
   ["Reset to zero", "At zero"],
 ])("%s can be undone", async (buttonName, expectedPosition) => {
   const app = await renderApp(DIALED_RECORDS);
-  await press(buttonName);
+  await pressButton(buttonName);
   expect(getValue("Dialed")).toBe(expectedPosition);
-  await press("Undo");
+  await pressButton("Undo");
   await app.restart();
   expect(getValue("Dialed")).toBe("UP 40");
 });
@@ -71,9 +71,9 @@ test.each(["Mark as dialed", "Reset to zero"])(
   "a double tap on %s can be undone",
   async (buttonName) => {
     await renderApp(DIALED_RECORDS);
-    await press(buttonName);
-    await press(buttonName);
-    await press("Undo");
+    await pressButton(buttonName);
+    await pressButton(buttonName);
+    await pressButton("Undo");
     expect(getValue("Dialed")).toBe("UP 40");
   },
 );
@@ -87,14 +87,14 @@ test("the position is flagged after 12 hours", async () => {
 test("each profile has its own position", async () => {
   await renderApp({ ...DIALED_RECORDS, profiles: createProfiles(2) });
   await openTab("Profiles");
-  await choose("Rifle 2");
+  await selectOption("Rifle 2");
   await openTab("Solve");
   expect(getValue("Dialed")).toBe("At zero");
 });
 
 test("the toggle on Solve does not change the default mode", async () => {
   const app = await renderApp(DIALED_RECORDS);
-  await choose("RELATIVE");
+  await selectOption("RELATIVE");
   await app.restart();
   expect(getElevation()).toBe("UP 52");
 });
@@ -103,8 +103,8 @@ describe("editing the profile", () => {
   const saveEdit = async (textsByLabel) => {
     const app = await renderApp(DIALED_RECORDS);
     await openProfileAction("Check rifle", "Edit");
-    await fill(textsByLabel);
-    await press("Save profile");
+    await fillFields(textsByLabel);
+    await pressButton("Save profile");
     return app.keyValueStore;
   };
 
@@ -112,7 +112,7 @@ describe("editing the profile", () => {
     "%j resets the position after confirmation",
     async (edit) => {
       await saveEdit(edit);
-      await press("They are at zero – save");
+      await pressButton("They are at zero – save");
       await openTab("Solve");
       expect(getValue("Dialed")).toBe("At zero");
     },
@@ -120,7 +120,7 @@ describe("editing the profile", () => {
 
   test("cancelling the confirmation saves nothing", async () => {
     const store = await saveEdit({ "Click value": "0.5" });
-    await press("Cancel");
+    await pressButton("Cancel");
     expect(store.readCollection("profile")).toMatchObject([{ clickValue: 0.25 }]);
     expect(store.readCollection("dialedPosition")).toMatchObject([{ elevClicks: 40 }]);
   });

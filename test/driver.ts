@@ -14,14 +14,14 @@ const pressElement = async (role, name) => {
 };
 
 export const getButton = (name) => screen.getByRole("button", { name });
-export const press = (name) => pressElement("button", name);
-export const choose = (name) => pressElement("radio", name);
-export const toggle = (name) => pressElement("switch", name);
+export const pressButton = (name) => pressElement("button", name);
+export const selectOption = (name) => pressElement("radio", name);
+export const toggleSwitch = (name) => pressElement("switch", name);
 export const openTab = (name) => pressElement("tab", name);
 
 export const getFieldText = (label) => screen.getByLabelText(label).props.value;
 
-export const fill = async (textsByLabel) => {
+export const fillFields = async (textsByLabel) => {
   for (const [label, text] of Object.entries(textsByLabel)) {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await advanceTime(0);
@@ -46,25 +46,25 @@ export const typeKeys = async (text) => {
 };
 
 export const enterRange = async (rangeText, angleText) => {
-  await press(/^Range:/);
+  await pressButton(/^Range:/);
   await typeKeys(rangeText);
   if (angleText !== undefined) {
-    await press("Angle entry");
+    await pressButton("Angle entry");
     await typeKeys(angleText);
   }
-  await press("Done");
+  await pressButton("Done");
 };
 
 export const openProfileAction = async (profileName, action) => {
   await openTab("Profiles");
-  await press(`Menu for ${profileName}`);
-  await press(action);
+  await pressButton(`Menu for ${profileName}`);
+  await pressButton(action);
 };
 
 export const fillCheckProfile = async (name = "Check rifle") => {
-  await choose("G1");
-  await choose("MOA");
-  await fill({
+  await selectOption("G1");
+  await selectOption("MOA");
+  await fillFields({
     Name: name,
     "Ballistic coefficient": "0.475",
     "Bullet weight": "168",
@@ -86,7 +86,7 @@ const simulateLayout = (componentName, height) => {
 };
 
 export const openEnvironment = async () => {
-  await press(/^Environment:/);
+  await pressButton(/^Environment:/);
   await waitForSheet();
   simulateLayout("BottomSheetHostingContainerComponent", 844);
   simulateLayout("BottomSheetHandleContainerComponent", 24);
@@ -94,12 +94,12 @@ export const openEnvironment = async () => {
 };
 
 export const saveEnvironment = async () => {
-  await press("Save conditions");
+  await pressButton("Save conditions");
   await waitForSheet();
 };
 
 export const scanForDevices = async () => {
   await openTab("Devices");
-  await press("Scan");
+  await pressButton("Scan");
   await advanceTime(1000);
 };

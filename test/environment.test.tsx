@@ -2,13 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import {
   advanceTime,
-  fill,
+  fillFields,
   getButton,
   getElevation,
   getFieldText,
   getValue,
   openEnvironment,
-  press,
+  pressButton,
   saveEnvironment,
   skipTime,
   waitForSheet,
@@ -32,7 +32,12 @@ const openSheet = async (records = {}, services) => {
 describe("fields", () => {
   test("saved conditions appear on Solve", async () => {
     await openSheet();
-    await fill({ Temperature: "12", Humidity: "45", Altitude: "820", "Station pressure": "918" });
+    await fillFields({
+      Temperature: "12",
+      Humidity: "45",
+      Altitude: "820",
+      "Station pressure": "918",
+    });
     await saveEnvironment();
     expect(getValue("Environment")).toBe("12 °C · 918 hPa, 45 % · 820 m");
   });
@@ -52,15 +57,15 @@ describe("fields", () => {
 
   test("1,500 m of altitude is not 1.5", async () => {
     const app = await openSheet();
-    await fill({ Altitude: "1,500" });
+    await fillFields({ Altitude: "1,500" });
     await saveEnvironment();
     expect(app.readEnvironment().altitudeM).toBe(1500);
   });
 
   test("−15 °C is entered without a minus key", async () => {
     const app = await openSheet();
-    await fill({ Temperature: "15" });
-    await press("Change sign of Temperature");
+    await fillFields({ Temperature: "15" });
+    await pressButton("Change sign of Temperature");
     await saveEnvironment();
     expect(app.readEnvironment().tempC).toBe(-15);
   });
@@ -78,7 +83,7 @@ describe("fields", () => {
 
   test("an empty field is an error and nothing is saved", async () => {
     const app = await openSheet();
-    await fill({ Humidity: "" });
+    await fillFields({ Humidity: "" });
     await saveEnvironment();
     expect(screen.getByText("Enter 0 to 100 %.")).toBeOnTheScreen();
     expect(app.readEnvironment()).toBeUndefined();
@@ -87,7 +92,7 @@ describe("fields", () => {
   test("a failed write is shown and keeps the values", async () => {
     const app = await openSheet();
     app.keyValueStore.isFull = true;
-    await fill({ Temperature: "3" });
+    await fillFields({ Temperature: "3" });
     await saveEnvironment();
     expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
     expect(getFieldText("Temperature")).toBe("3");
@@ -104,17 +109,17 @@ describe("closing", () => {
 
   test("with edits asks, and Keep editing keeps them", async () => {
     const app = await openSheet();
-    await fill({ Temperature: "3" });
+    await fillFields({ Temperature: "3" });
     await app.pressBackButton();
-    await press("Keep editing");
+    await pressButton("Keep editing");
     expect(getFieldText("Temperature")).toBe("3");
   });
 
   test("Discard saves nothing", async () => {
     await openSheet();
-    await fill({ Temperature: "3" });
-    await press("Close");
-    await press("Discard");
+    await fillFields({ Temperature: "3" });
+    await pressButton("Close");
+    await pressButton("Discard");
     await waitForSheet();
     expect(screen.getByText("Standard air – tap to set")).toBeOnTheScreen();
   });
@@ -125,7 +130,7 @@ describe("altitude and pressure", () => {
 
   test("the altitude alone gives the mountain's clicks", async () => {
     await openSheet();
-    await fill({ Temperature: "0", Altitude: "2500" });
+    await fillFields({ Temperature: "0", Altitude: "2500" });
     expect(getFieldText("Station pressure")).toBe("747");
     expect(screen.getByText("Estimated from altitude")).toBeOnTheScreen();
     await saveEnvironment();
@@ -134,38 +139,38 @@ describe("altitude and pressure", () => {
 
   test("a pressure typed in this sheet is left alone", async () => {
     await openSheet();
-    await fill({ "Station pressure": "760", Altitude: "2500" });
+    await fillFields({ "Station pressure": "760", Altitude: "2500" });
     expect(getFieldText("Station pressure")).toBe("760");
   });
 
   test("restoring the altitude restores the stored pressure", async () => {
     await openSheet({ environment: { altitudeM: 820, pressureHpa: 905 } });
-    await fill({ Altitude: "82" });
-    await fill({ Altitude: "820" });
+    await fillFields({ Altitude: "82" });
+    await fillFields({ Altitude: "820" });
     expect(getFieldText("Station pressure")).toBe("905");
   });
 
   test("a forecast figure is converted with the altitude", async () => {
     await openSheet();
-    await press("From a forecast?");
-    await fill({ Temperature: "0", "Sea-level pressure": "1013", Altitude: "2500" });
+    await pressButton("From a forecast?");
+    await fillFields({ Temperature: "0", "Sea-level pressure": "1013", Altitude: "2500" });
     await saveEnvironment();
     expect(getElevation()).toMatch(MOUNTAIN_CLICKS);
   });
 
   test("a forecast figure needs the altitude", async () => {
     await openSheet();
-    await press("From a forecast?");
-    await fill({ "Sea-level pressure": "1013" });
+    await pressButton("From a forecast?");
+    await fillFields({ "Sea-level pressure": "1013" });
     await saveEnvironment();
     expect(screen.getByText("Enter −500 to 5500 m.")).toBeOnTheScreen();
   });
 
   test("leaving forecast mode does not keep the sea-level figure", async () => {
     await openSheet();
-    await press("From a forecast?");
-    await fill({ "Sea-level pressure": "1013", Altitude: "2500" });
-    await press("Not a forecast");
+    await pressButton("From a forecast?");
+    await fillFields({ "Sea-level pressure": "1013", Altitude: "2500" });
+    await pressButton("Not a forecast");
     expect(getFieldText("Station pressure")).toBe("747");
   });
 
@@ -174,9 +179,9 @@ describe("altitude and pressure", () => {
     ["No, keep 1013 hPa", 1013],
   ])("an implausible pressure is questioned, and %j saves %d", async (answer, expectedHpa) => {
     const app = await openSheet();
-    await fill({ Altitude: "2500", "Station pressure": "1013" });
-    await press("Save conditions");
-    await press(answer);
+    await fillFields({ Altitude: "2500", "Station pressure": "1013" });
+    await pressButton("Save conditions");
+    await pressButton(answer);
     expect(app.readEnvironment().pressureHpa).toBe(expectedHpa);
   });
 });
@@ -184,7 +189,7 @@ describe("altitude and pressure", () => {
 describe("current weather", () => {
   const requestWeather = async (services, waitMs = 10) => {
     const app = await openSheet({}, services);
-    await press("Use current weather");
+    await pressButton("Use current weather");
     await advanceTime(waitMs);
     return app;
   };
@@ -197,7 +202,7 @@ describe("current weather", () => {
 
   test("an edited air value makes the source manual", async () => {
     const app = await requestWeather();
-    await fill({ Temperature: "1" });
+    await fillFields({ Temperature: "1" });
     await saveEnvironment();
     expect(app.readEnvironment()).toMatchObject({ source: "manual", fetchedAt: null });
   });
@@ -223,7 +228,7 @@ describe("current weather", () => {
 
   test("a late reply fills only the fields that were not edited since", async () => {
     await requestWeather({ weatherSource: createWeatherStub({ delayMs: 3000 }) });
-    await fill({ Temperature: "8" });
+    await fillFields({ Temperature: "8" });
     await advanceTime(3000);
     expect([getFieldText("Temperature"), getFieldText("Humidity")]).toEqual(["8", "70"]);
   });
@@ -233,7 +238,7 @@ describe("barometer", () => {
   const readBarometer = async (options, waitMs = 10) => {
     const barometer = createBarometerStub(options);
     await openSheet({}, { barometer });
-    await press("Read barometer");
+    await pressButton("Read barometer");
     await advanceTime(waitMs);
     return barometer;
   };
@@ -252,13 +257,13 @@ describe("barometer", () => {
 
   test("its pressure is left alone when the altitude changes", async () => {
     await readBarometer();
-    await fill({ Altitude: "2500" });
+    await fillFields({ Altitude: "2500" });
     expect(getFieldText("Station pressure")).toBe("850.5");
   });
 
   test("a late sample does not overwrite a typed pressure", async () => {
     await readBarometer({ delayMs: 2000 });
-    await fill({ "Station pressure": "900" });
+    await fillFields({ "Station pressure": "900" });
     await advanceTime(2000);
     expect(getFieldText("Station pressure")).toBe("900");
   });

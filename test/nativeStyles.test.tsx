@@ -6,7 +6,7 @@ import { Platform } from "react-native";
 import { registerCSS, setupAllComponents } from "react-native-css-interop/test";
 
 import { PALETTES } from "../src/theme";
-import { choose, getButton, openTab } from "./driver";
+import { selectOption, getButton, openTab } from "./driver";
 import { renderApp } from "./renderApp";
 
 const css = execFileSync(
@@ -44,7 +44,7 @@ test("a small button has a 48-point target", async () => {
 test("a theme change reaches a mounted screen", async () => {
   await renderApp({ reading: { distanceM: 500 } });
   await openTab("Settings");
-  await choose("NIGHT");
+  await selectOption("NIGHT");
   await openTab("Solve");
   expect(screen.getByText("52")).toHaveStyle({ color: PALETTES.night.onBlock });
 });

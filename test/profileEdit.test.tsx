@@ -2,15 +2,15 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
   advanceTime,
-  choose,
-  fill,
+  selectOption,
+  fillFields,
   fillCheckProfile,
   getButton,
   getElevation,
   getFieldText,
   openProfileAction,
   openTab,
-  press,
+  pressButton,
 } from "./driver";
 import { CHECK_PROFILE, createProfiles } from "./fixtures/records";
 import { renderApp } from "./renderApp";
@@ -26,22 +26,22 @@ const openEditor = async (records) => {
 const openNewProfile = async (records) => {
   const app = await renderApp(records);
   await openTab("Profiles");
-  await press("Add");
+  await pressButton("Add");
   return app;
 };
 
 describe("typed numbers", () => {
   test.each(["0,475", ".475", " 0.475 "])("%j is a BC of 0.475", async (text) => {
     const app = await openEditor({ profiles: [{ ...CHECK_PROFILE, bc: 0.3 }] });
-    await fill({ "Ballistic coefficient": text });
-    await press("Save profile");
+    await fillFields({ "Ballistic coefficient": text });
+    await pressButton("Save profile");
     expect(app.readProfile().bc).toBe(0.475);
   });
 
   test("2,700 ft/s is 822.96 m/s", async () => {
     const app = await openEditor(IMPERIAL);
-    await fill({ "Muzzle velocity": "2,700" });
-    await press("Save profile");
+    await fillFields({ "Muzzle velocity": "2,700" });
+    await pressButton("Save profile");
     expect(app.readProfile().muzzleVelocity).toBe(822.96);
   });
 
@@ -49,7 +49,7 @@ describe("typed numbers", () => {
     const app = await renderApp(IMPERIAL);
     for (let roundIndex = 0; roundIndex < 5; roundIndex++) {
       await openProfileAction("Check rifle", "Edit");
-      await press("Save profile");
+      await pressButton("Save profile");
     }
     expect(app.keyValueStore.readCollection("profile")).toMatchObject([
       { muzzleVelocity: 823, sightHeight: 38, zeroRange: 100, caliberLabel: "" },
@@ -69,8 +69,8 @@ describe("typed numbers", () => {
     "with %j, %s of %j gives %j and keeps the text",
     async (records, label, text, expectedError) => {
       const app = await openEditor(records);
-      await fill({ [label]: text });
-      await press("Save profile");
+      await fillFields({ [label]: text });
+      await pressButton("Save profile");
       expect(screen.getByText(expectedError)).toBeOnTheScreen();
       expect(getFieldText(label)).toBe(text);
       expect(app.readProfile()).toEqual(CHECK_PROFILE);
@@ -79,8 +79,12 @@ describe("typed numbers", () => {
 
   test("a zero that the bullet cannot reach is an error", async () => {
     await openEditor();
-    await fill({ "Ballistic coefficient": "0.05", "Muzzle velocity": "150", "Zero range": "600" });
-    await press("Save profile");
+    await fillFields({
+      "Ballistic coefficient": "0.05",
+      "Muzzle velocity": "150",
+      "Zero range": "600",
+    });
+    await pressButton("Save profile");
     expect(screen.getByText("This bullet does not get that far.")).toBeOnTheScreen();
   });
 });
@@ -89,7 +93,7 @@ describe("names", () => {
   test.each(["CHECK RIFLE", "  Check   rifle "])("%j is a duplicate", async (name) => {
     await openNewProfile();
     await fillCheckProfile(name);
-    await press("Save profile");
+    await pressButton("Save profile");
     expect(screen.getByText("Another profile has this name.")).toBeOnTheScreen();
   });
 
@@ -97,8 +101,8 @@ describe("names", () => {
     "the 30-character name %j survives a restart",
     async (name) => {
       const app = await openEditor();
-      await fill({ Name: name });
-      await press("Save profile");
+      await fillFields({ Name: name });
+      await pressButton("Save profile");
       await app.restart();
       expect(screen.getByText(name.normalize("NFC"))).toBeOnTheScreen();
     },
@@ -108,7 +112,7 @@ describe("names", () => {
 describe("a new profile", () => {
   test("has neither a drag model nor a turret unit", async () => {
     await openNewProfile(null);
-    await press("Save profile");
+    await pressButton("Save profile");
     expect(screen.getByText("Choose G1 or G7.")).toBeOnTheScreen();
     expect(screen.getByText("Choose MOA or MIL.")).toBeOnTheScreen();
   });
@@ -116,7 +120,7 @@ describe("a new profile", () => {
   test("appears in the list and does not replace the active one", async () => {
     await openNewProfile();
     await fillCheckProfile("Second rifle");
-    await press("Save profile");
+    await pressButton("Save profile");
     expect(screen.getByRole("radio", { name: "Second rifle" })).not.toBeChecked();
   });
 
@@ -133,24 +137,24 @@ describe("a new profile", () => {
 describe("turret and drag model", () => {
   test("changing the turret unit sets its usual click value", async () => {
     await openEditor();
-    await choose("MIL");
+    await selectOption("MIL");
     expect(getFieldText("Click value")).toBe("0.1");
   });
 
   test("a common click value is one tap away", async () => {
     await openEditor();
-    await choose("0.125 MOA");
+    await selectOption("0.125 MOA");
     expect(getFieldText("Click value")).toBe("0.125");
   });
 
   test("a G7 BC above 0.45 is questioned once", async () => {
     const app = await openEditor();
-    await choose("G7");
-    await press("Save profile");
+    await selectOption("G7");
+    await pressButton("Save profile");
     expect(app.readProfile().dragModel).toBe("G1");
-    await press("Yes, it is G7");
+    await pressButton("Yes, it is G7");
     await openProfileAction("Check rifle", "Edit");
-    await press("Save profile");
+    await pressButton("Save profile");
     expect(getButton("Add")).toBeOnTheScreen();
     expect(app.readProfile().dragModel).toBe("G7");
   });
@@ -159,23 +163,23 @@ describe("turret and drag model", () => {
 describe("leaving", () => {
   test("without edits does not ask", async () => {
     await openEditor();
-    await press("Back");
+    await pressButton("Back");
     expect(getButton("Add")).toBeOnTheScreen();
   });
 
   test("Keep editing keeps the text", async () => {
     const app = await openEditor();
-    await fill({ Name: "Renamed" });
+    await fillFields({ Name: "Renamed" });
     await app.pressBackButton();
-    await press("Keep editing");
+    await pressButton("Keep editing");
     expect(getFieldText("Name")).toBe("Renamed");
   });
 
   test("Discard returns to the unchanged list", async () => {
     await openEditor();
-    await fill({ Name: "Renamed" });
-    await press("Back");
-    await press("Discard");
+    await fillFields({ Name: "Renamed" });
+    await pressButton("Back");
+    await pressButton("Discard");
     expect(screen.getByRole("radio", { name: "Check rifle" })).toBeOnTheScreen();
   });
 });
@@ -183,13 +187,13 @@ describe("leaving", () => {
 describe("barrel", () => {
   test("the form names what spin drift still needs", async () => {
     await openEditor();
-    await fill({ "Twist, per turn": "10" });
+    await fillFields({ "Twist, per turn": "10" });
     expect(screen.getByText(/It needs: bullet diameter, bullet length\./)).toBeOnTheScreen();
   });
 
   test("the form shows the stability factor", async () => {
     await openEditor();
-    await fill({ "Twist, per turn": "10", "Bullet diameter": "7.82", "Bullet length": "31" });
+    await fillFields({ "Twist, per turn": "10", "Bullet diameter": "7.82", "Bullet length": "31" });
     expect(screen.getByText(/^Stability factor 2\.44: stable/)).toBeOnTheScreen();
   });
 });
@@ -197,46 +201,46 @@ describe("barrel", () => {
 describe("zero details", () => {
   test("open for a zero beyond 200 m", async () => {
     await openEditor();
-    await fill({ "Zero range": "200" });
+    await fillFields({ "Zero range": "200" });
     expect(screen.queryByLabelText("Zero-day pressure")).toBeNull();
-    await fill({ "Zero range": "201" });
+    await fillFields({ "Zero range": "201" });
     expect(screen.getByLabelText("Zero-day pressure")).toBeOnTheScreen();
   });
 
   test("a 300 m zero in standard air needs 42 clicks at 600 m in mountain air", async () => {
     await openEditor({ environment: { tempC: 0, pressureHpa: 747 }, reading: { distanceM: 600 } });
-    await fill({
+    await fillFields({
       "Zero range": "300",
       "Zero-day temperature": "15",
       "Zero-day pressure": "1013.25",
     });
-    await press("Save profile");
+    await pressButton("Save profile");
     await openTab("Solve");
     expect(getElevation()).toBe("UP 42");
   });
 
   test("an impact 40 mm high needs DOWN 6 at the zero range", async () => {
     await openEditor({ reading: { distanceM: 100 } });
-    await press("Add zero details");
-    await fill({ "Impact height at zero range": "40" });
-    await press("Save profile");
+    await pressButton("Add zero details");
+    await fillFields({ "Impact height at zero range": "40" });
+    await pressButton("Save profile");
     await openTab("Solve");
     expect(getElevation()).toBe("DOWN 6");
   });
 
   test("the present conditions can be copied", async () => {
     const app = await openEditor({ environment: { tempC: -4, pressureHpa: 880 } });
-    await press("Add zero details");
-    await press("Copy present conditions");
-    await press("Save profile");
+    await pressButton("Add zero details");
+    await pressButton("Copy present conditions");
+    await pressButton("Save profile");
     expect(app.readProfile()).toMatchObject({ zeroTempC: -4, zeroPressureHpa: 880 });
   });
 
   test("a temperature without a pressure is an error", async () => {
     await openEditor();
-    await press("Add zero details");
-    await fill({ "Zero-day temperature": "15" });
-    await press("Save profile");
+    await pressButton("Add zero details");
+    await fillFields({ "Zero-day temperature": "15" });
+    await pressButton("Save profile");
     expect(screen.getByText("Enter both zero-day values, or neither.")).toBeOnTheScreen();
   });
 });

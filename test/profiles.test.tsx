@@ -2,19 +2,19 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
   advanceTime,
-  choose,
+  selectOption,
   getButton,
   getValue,
   openProfileAction,
   openTab,
-  press,
+  pressButton,
 } from "./driver";
 import { CHECK_PROFILE, createProfiles, SPIN_FIELDS } from "./fixtures/records";
 import { renderApp } from "./renderApp";
 
 const deleteProfile = async (profileName) => {
   await openProfileAction(profileName, "Delete");
-  await press("Delete profile");
+  await pressButton("Delete profile");
 };
 
 test("the empty list offers Add", async () => {
@@ -33,7 +33,7 @@ test("a row shows the caliber and the turret unit", async () => {
 test("a tap makes a profile active, also after a restart", async () => {
   const app = await renderApp({ profiles: createProfiles(3) });
   await openTab("Profiles");
-  await choose("Rifle 3");
+  await selectOption("Rifle 3");
   await app.restart();
   expect(getValue("Profile")).toBe("Rifle 3");
 });
@@ -50,7 +50,7 @@ test("a long press opens the menu", async () => {
 test("the back button closes the menu", async () => {
   const app = await renderApp();
   await openTab("Profiles");
-  await press("Menu for Check rifle");
+  await pressButton("Menu for Check rifle");
   await app.pressBackButton();
   expect(screen.queryByText("Edit")).toBeNull();
   expect(getButton("Add")).toBeOnTheScreen();
@@ -92,6 +92,6 @@ test("a duplicate has the same values, a unique name and no dialed position", as
 test("Duplicate is disabled with five profiles", async () => {
   await renderApp({ profiles: createProfiles(5) });
   await openTab("Profiles");
-  await press("Menu for Rifle 1");
+  await pressButton("Menu for Rifle 1");
   expect(getButton("Duplicate")).toBeDisabled();
 });

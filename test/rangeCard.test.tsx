@@ -3,12 +3,12 @@ import { Share } from "react-native";
 
 import {
   advanceTime,
-  choose,
+  selectOption,
   getButton,
   getElevation,
   getValue,
   getWindage,
-  press,
+  pressButton,
 } from "./driver";
 import { CHECK_PROFILE } from "./fixtures/records";
 import { renderApp } from "./renderApp";
@@ -22,13 +22,13 @@ const waitForRows = () => advanceTime(100);
 
 const openCard = async (records) => {
   await renderApp(records);
-  await press("Drop chart. Open range card");
+  await pressButton("Drop chart. Open range card");
   await waitForRows();
 };
 
 const shareCard = async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
-  await press("Share card");
+  await pressButton("Share card");
   return share.mock.lastCall[0].message.split("\n");
 };
 
@@ -44,7 +44,7 @@ test("rows are absolute clicks on level ground, whatever Solve shows", async () 
 
 test("tapping a row makes it the manual range at 0°", async () => {
   await openCard({ ...CROSSWIND, reading: { distanceM: 300, angleDeg: 30, source: "lrf" } });
-  await press(/^500 m:/);
+  await pressButton(/^500 m:/);
   expect([getValue("Range"), getValue("Angle")]).toEqual(["500 m", "0°"]);
   expect([getElevation(), getWindage()]).toEqual(["UP 52", "RIGHT 20"]);
   expect(screen.getByText("MANUAL · just now")).toBeOnTheScreen();
@@ -59,7 +59,7 @@ test("the 25 m card shows its first rows before it is complete", async () => {
 
 test("the 25 m card has 80 rows", async () => {
   await openCard();
-  await choose("25 m");
+  await selectOption("25 m");
   await waitForRows();
   expect((await shareCard()).filter((line) => /^ *\d+ +(UP|DOWN|0)/.test(line))).toHaveLength(80);
 });
@@ -112,6 +112,6 @@ test("the shared text has aligned columns with directions", async () => {
 test("a failed share is reported", async () => {
   await openCard();
   jest.spyOn(Share, "share").mockRejectedValue(new Error("Simulated share failure"));
-  await press("Share card");
+  await pressButton("Share card");
   expect(screen.getByText("Could not share")).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ export const renderApp = async (records = {}, { rawEntries, ...serviceOverrides 
   const backListeners = captureListeners(BackHandler, "hardwareBackPress");
   const lifecycleListeners = captureListeners(AppState, "change");
 
-  const launch = async () => {
+  const launchApp = async () => {
     const services = {
       rangeLink: createRangeLink(radio),
       weatherSource: createWeatherStub(),
@@ -52,7 +52,7 @@ export const renderApp = async (records = {}, { rawEntries, ...serviceOverrides 
     render(<App services={services} />);
     await advanceTime(CONNECT_DURATION_MS);
   };
-  await launch();
+  await launchApp();
 
   const runInAct = async (callback) => {
     await act(async () => void callback());
@@ -64,7 +64,7 @@ export const renderApp = async (records = {}, { rawEntries, ...serviceOverrides 
     keyValueStore,
     restart: async () => {
       screen.unmount();
-      await launch();
+      await launchApp();
     },
     sendShot: (distanceM, angleDeg = 0) => runInAct(() => radio.sendShot({ distanceM, angleDeg })),
     sendNoTarget: () => runInAct(() => radio.sendShot(null)),

@@ -3,14 +3,21 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 
 import { version } from "../package.json";
 import { PALETTES } from "../src/theme";
-import { advanceTime, choose, getElevation, openTab, press, toggle } from "./driver";
+import {
+  advanceTime,
+  selectOption,
+  getElevation,
+  openTab,
+  pressButton,
+  toggleSwitch,
+} from "./driver";
 import { BINOCULARS } from "./fixtures/devices";
 import { renderApp } from "./renderApp";
 
 test.each(["IMPERIAL", "RELATIVE", "NIGHT"])("%s survives a restart", async (name) => {
   const app = await renderApp();
   await openTab("Settings");
-  await choose(name);
+  await selectOption(name);
   await app.restart();
   await openTab("Settings");
   expect(screen.getByRole("radio", { name })).toBeChecked();
@@ -19,7 +26,7 @@ test.each(["IMPERIAL", "RELATIVE", "NIGHT"])("%s survives a restart", async (nam
 test("auto-connect survives a restart", async () => {
   const app = await renderApp();
   await openTab("Settings");
-  await toggle("Auto-connect");
+  await toggleSwitch("Auto-connect");
   await app.restart();
   await openTab("Settings");
   expect(screen.getByRole("switch", { name: "Auto-connect" })).not.toBeChecked();
@@ -28,7 +35,7 @@ test("auto-connect survives a restart", async () => {
 test("the default mode applies at once", async () => {
   await renderApp({ reading: { distanceM: 500 }, position: { elevClicks: 40 } });
   await openTab("Settings");
-  await choose("RELATIVE");
+  await selectOption("RELATIVE");
   await openTab("Solve");
   expect(getElevation()).toBe("UP 12");
 });
@@ -36,14 +43,14 @@ test("the default mode applies at once", async () => {
 test("the theme reaches the native root view", async () => {
   await renderApp();
   await openTab("Settings");
-  await choose("DAYLIGHT");
+  await selectOption("DAYLIGHT");
   expect(setBackgroundColorAsync).toHaveBeenLastCalledWith(PALETTES.daylight.background);
 });
 
 test("switching units writes only the app state", async () => {
   const app = await renderApp({ environment: {}, reading: { distanceM: 500 } });
   await openTab("Settings");
-  await choose("IMPERIAL");
+  await selectOption("IMPERIAL");
   expect(app.keyValueStore.set.mock.calls.map(([key]) => key)).toEqual(["appState"]);
 });
 
@@ -60,22 +67,22 @@ describe("Delete all data", () => {
       { rawEntries: { "backup/1/profile/a": "{" } },
     );
     await openTab("Devices");
-    await toggle("Scan mode");
+    await toggleSwitch("Scan mode");
     await app.sendShot(500);
     await openTab("Settings");
-    await press("Delete all data");
+    await pressButton("Delete all data");
     return app;
   };
 
   test("keeps the data when it is cancelled", async () => {
     const app = await requestDeletion();
-    await press("Cancel");
+    await pressButton("Cancel");
     expect(app.keyValueStore.readCollection("profile")).toHaveLength(1);
   });
 
   test("leaves no key, even with a scan in progress", async () => {
     const app = await requestDeletion();
-    await press("Delete everything");
+    await pressButton("Delete everything");
     await app.sendShot(300);
     await advanceTime(5000);
     expect(app.keyValueStore.getAllKeys()).toEqual([]);
@@ -83,7 +90,7 @@ describe("Delete all data", () => {
 
   test("returns the app to its first-run state", async () => {
     await requestDeletion();
-    await press("Delete everything");
+    await pressButton("Delete everything");
     await openTab("Devices");
     expect(screen.queryByText("KILO3000BDX")).toBeNull();
     await openTab("Solve");

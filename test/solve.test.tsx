@@ -10,7 +10,7 @@ import {
   getValue,
   getWindage,
   openTab,
-  press,
+  pressButton,
   skipTime,
   typeKeys,
 } from "./driver";
@@ -88,7 +88,7 @@ describe("states", () => {
   test("one tap returns from no target to the previous range", async () => {
     const app = await renderApp({ device: ATN, reading: { distanceM: 500 } });
     await app.sendNoTarget();
-    await press("Back to 500 m");
+    await pressButton("Back to 500 m");
     expect(getElevation()).toBe("UP 52");
   });
 });
@@ -112,7 +112,7 @@ describe("reading age", () => {
 describe("keypad", () => {
   test("the clicks follow the typing", async () => {
     await renderApp();
-    await press("Enter range");
+    await pressButton("Enter range");
     await typeKeys("500");
     expect(getElevation()).toBe("UP 52");
   });
@@ -131,17 +131,17 @@ describe("keypad", () => {
 
   test("a device reading does not overwrite the typing", async () => {
     const app = await renderApp({ device: ATN });
-    await press("Enter range");
+    await pressButton("Enter range");
     await typeKeys("50");
     await app.sendShot(612, -5);
     await typeKeys("0");
-    await press("Done");
+    await pressButton("Done");
     expect([getValue("Range"), getValue("Angle")]).toEqual(["500 m", "0°"]);
   });
 
   test("the back button cancels the entry", async () => {
     const app = await renderApp({ reading: { distanceM: 500 } });
-    await press(/^Range:/);
+    await pressButton(/^Range:/);
     await typeKeys("300");
     await app.pressBackButton();
     expect(getValue("Range")).toBe("500 m");
@@ -149,8 +149,8 @@ describe("keypad", () => {
 
   test("leaving Solve closes the keypad", async () => {
     await renderApp();
-    await press("Enter range");
-    await press(/^Profile:/);
+    await pressButton("Enter range");
+    await pressButton(/^Profile:/);
     await openTab("Solve");
     expect(screen.getByText("No range yet")).toBeOnTheScreen();
   });
@@ -183,7 +183,7 @@ describe("keypad", () => {
 describe("wind", () => {
   test("the dial and the speed buttons set the windage", async () => {
     await renderApp({ reading: { distanceM: 500 } });
-    for (let stepCount = 0; stepCount < 5; stepCount++) await press("More wind");
+    for (let stepCount = 0; stepCount < 5; stepCount++) await pressButton("More wind");
     for (let stepCount = 0; stepCount < 3; stepCount++) {
       fireEvent(screen.getByRole("adjustable", { name: "Wind direction" }), "accessibilityAction", {
         nativeEvent: { actionName: "increment" },
@@ -194,13 +194,13 @@ describe("wind", () => {
 
   test("the speed stops at 0", async () => {
     await renderApp();
-    await press("Less wind");
+    await pressButton("Less wind");
     expect(getValue("Wind")).toBe("0 m/s");
   });
 
   test("setting the wind does not confirm the air", async () => {
     await renderApp();
-    await press("More wind");
+    await pressButton("More wind");
     expect(screen.getByText("Standard air – tap to set")).toBeOnTheScreen();
   });
 

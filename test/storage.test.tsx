@@ -3,13 +3,13 @@ import { screen } from "@testing-library/react-native";
 import * as chartGeometry from "../src/screens/solve/drop-chart/chartGeometry";
 import {
   enterRange,
-  fill,
+  fillFields,
   getElevation,
   getFieldText,
   getValue,
   getWindage,
   openProfileAction,
-  press,
+  pressButton,
 } from "./driver";
 import { createProfiles } from "./fixtures/records";
 import { renderApp } from "./renderApp";
@@ -19,8 +19,8 @@ const DAMAGED_DATA_TITLE = "Some saved data was damaged";
 test("the range, the wind and the dialed position survive a restart", async () => {
   const app = await renderApp({ environment: { windSpeedMs: 4, windDirClock: 3 } });
   await enterRange("500");
-  await press("More wind");
-  await press("Mark as dialed");
+  await pressButton("More wind");
+  await pressButton("Mark as dialed");
   await app.restart();
   expect([getElevation(), getWindage()]).toEqual(["UP 52", "RIGHT 20"]);
   expect(getValue("Dialed")).toBe("UP 52 · RIGHT 20");
@@ -36,7 +36,7 @@ test("the user is told once about an unreadable record", async () => {
 test("another rifle is not substituted for an unreadable active profile", async () => {
   const records = { profiles: createProfiles(2), reading: { distanceM: 500 } };
   await renderApp(records, { rawEntries: { "profile/profile-1": "{" } });
-  await press("OK");
+  await pressButton("OK");
   expect(screen.getByText("Choose a profile")).toBeOnTheScreen();
   expect(getElevation()).toBeNull();
 });
@@ -49,17 +49,17 @@ test("data from a newer version asks for an update and is not written to", async
 
 test("deleting a newer version's data makes the app usable", async () => {
   await renderApp({}, { rawEntries: { schemaVersion: "2" } });
-  await press("Delete all data");
-  await press("Delete everything");
+  await pressButton("Delete all data");
+  await pressButton("Delete everything");
   expect(screen.getByText("Create a profile to start")).toBeOnTheScreen();
 });
 
 test("a failed profile write is shown, and the form keeps its values", async () => {
   const app = await renderApp();
   await openProfileAction("Check rifle", "Edit");
-  await fill({ Name: "Renamed" });
+  await fillFields({ Name: "Renamed" });
   app.keyValueStore.isFull = true;
-  await press("Save profile");
+  await pressButton("Save profile");
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expect(getFieldText("Name")).toBe("Renamed");
 });
@@ -83,6 +83,6 @@ test("a render error shows a recovery screen and keeps the data", async () => {
 
   computeGeometry.mockRestore();
   console.error.mockClear();
-  await press("Try again");
+  await pressButton("Try again");
   expect(getElevation()).toBe("UP 52");
 });

@@ -1,13 +1,20 @@
 import { screen } from "@testing-library/react-native";
 
-import { fill, getElevation, getValue, openProfileAction, openTab, press } from "./driver";
+import {
+  fillFields,
+  getElevation,
+  getValue,
+  openProfileAction,
+  openTab,
+  pressButton,
+} from "./driver";
 import { renderApp } from "./renderApp";
 
 const findVelocity = async (rangeText, clicksText, records) => {
   const app = await renderApp({ reading: { distanceM: 600 }, ...records });
   await openProfileAction("Check rifle", "True muzzle velocity");
-  await fill({ Range: rangeText, "Elevation that hit": clicksText });
-  await press("Find velocity");
+  await fillFields({ Range: rangeText, "Elevation that hit": clicksText });
+  await pressButton("Find velocity");
   return app;
 };
 
@@ -20,14 +27,14 @@ test("76 clicks at 600 m give about 800 m/s, and nothing is saved yet", async ()
 
 test("after saving, Solve shows the clicks that hit", async () => {
   await findVelocity("600", "76");
-  await press("Save new velocity");
+  await pressButton("Save new velocity");
   await openTab("Solve");
   expect(getElevation()).toBe("UP 76");
 });
 
 test("editing the shot withdraws the result", async () => {
   await findVelocity("600", "76");
-  await fill({ Range: "650" });
+  await fillFields({ Range: "650" });
   expect(screen.queryByText("Save new velocity")).toBeNull();
 });
 

@@ -121,7 +121,6 @@ export type KnownDevice = z.infer<typeof knownDeviceSchema>;
 export type DragModel = Profile["dragModel"];
 export type TurretUnit = Profile["turretUnit"];
 export type AdjustMode = AppState["adjustMode"];
-export type ThemeName = AppState["themeName"];
 export type DeviceKind = KnownDevice["kind"];
 export type ProtocolId = KnownDevice["protocolId"];
 export type TurretPosition = Pick<DialedPosition, "elevClicks" | "windClicks">;

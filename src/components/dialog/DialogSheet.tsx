@@ -13,8 +13,8 @@ type Props = { request: DialogRequest<unknown>; onClose: (value: unknown) => voi
 export const DialogSheet = ({ request, onClose }: Props): ReactNode => {
   const { title, message, actions = [], cancelLabel = actions.length ? "Cancel" : "OK" } = request;
   const insets = useSafeAreaInsets();
-  const cancel = (): void => onClose(null);
-  useBackButton(cancel);
+  const cancelDialog = (): void => onClose(null);
+  useBackButton(cancelDialog);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
@@ -22,13 +22,13 @@ export const DialogSheet = ({ request, onClose }: Props): ReactNode => {
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={cancel}
+      onAccessibilityEscape={cancelDialog}
       className="absolute inset-0 justify-end"
       style={{ paddingTop: insets.top }}
     >
       <Pressable
         aria-hidden
-        onPress={cancel}
+        onPress={cancelDialog}
         className="absolute inset-0 bg-scrim"
         style={{ opacity: SCRIM_OPACITY }}
       />
@@ -44,7 +44,7 @@ export const DialogSheet = ({ request, onClose }: Props): ReactNode => {
           {actions.map(({ value, ...buttonProps }) => (
             <ActionButton key={buttonProps.label} {...buttonProps} onPress={() => onClose(value)} />
           ))}
-          <ActionButton label={cancelLabel} variant="subtle" onPress={cancel} />
+          <ActionButton label={cancelLabel} variant="subtle" onPress={cancelDialog} />
         </ScrollView>
       </View>
     </View>

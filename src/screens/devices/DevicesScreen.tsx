@@ -60,7 +60,9 @@ export const DevicesScreen = (): ReactNode => {
             ))}
           </Section>
         )}
-        <NearbySection scan={scan} devices={newDevices} hasFoundNothing={hasFoundNothing} />
+        {(!failure || scan.devices.length > 0) && (
+          <NearbySection scan={scan} devices={newDevices} hasFoundNothing={hasFoundNothing} />
+        )}
         <SupportedDevices />
       </ScrollView>
       <View className="max-h-[70%] gap-2 px-4 py-2">

@@ -22,7 +22,7 @@ const getEmptyText = ({ scan, hasFoundNothing }: Props): { title: string; messag
   }
   return hasFoundNothing
     ? { title: "No devices found", message: "Wake the device, turn on its Bluetooth, and retry." }
-    : { title: "Find your rangefinder", message: "Turn it on, keep it close, and tap Scan." };
+    : { title: "Find your rangefinder", message: "Turn it on and tap Scan." };
 };
 
 export const NearbySection = (props: Props): ReactNode => {

@@ -27,7 +27,7 @@ export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNod
 
   useEffect(() => sheetRef.current?.present(), []);
 
-  const dismiss = useCallback(() => {
+  const dismissSheet = useCallback(() => {
     Keyboard.dismiss();
     sheetRef.current?.dismiss();
   }, []);
@@ -39,8 +39,8 @@ export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNod
 
   // Reads the ref, because a new identity would remount the backdrop.
   const requestClose = useCallback(async () => {
-    if (!hasUnsavedEditsRef.current || (await showDialog(DISCARD_DIALOG))) dismiss();
-  }, [showDialog, dismiss]);
+    if (!hasUnsavedEditsRef.current || (await showDialog(DISCARD_DIALOG))) dismissSheet();
+  }, [showDialog, dismissSheet]);
   useBackButton(requestClose);
 
   const renderBackdrop = useCallback(
@@ -80,7 +80,7 @@ export const EnvironmentSheet = ({ onClose }: { onClose: () => void }): ReactNod
       <EnvironmentForm
         onDirtyChange={handleDirtyChange}
         onRequestClose={requestClose}
-        onSaved={dismiss}
+        onSaved={dismissSheet}
       />
     </BottomSheetModal>
   );

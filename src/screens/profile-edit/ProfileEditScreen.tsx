@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 
 import { computeZeroAngle } from "../../ballistics";
@@ -8,8 +8,8 @@ import { ActionButton } from "../../components/action-button";
 import { FieldRow, FormScrollView, TextField } from "../../components/form";
 import { StackScreenLayout } from "../../components/screen-layout";
 import { WarningBox } from "../../components/warning";
-import { useDiscardPrompt, useUnitSystem } from "../../hooks";
-import { type SaveProfileResult, useStore } from "../../store";
+import { useUnitSystem } from "../../hooks";
+import { useStore } from "../../store";
 import {
   createProfileFields,
   createProfileFormSchema,
@@ -18,7 +18,7 @@ import {
   type ProfileFormValues,
 } from "../../validation";
 import type { RouteProps } from "../routes";
-import { SAVE_FAILURE_MESSAGES } from "../saveFailureMessages";
+import { useProfileSaveResult } from "../useProfileSaveResult";
 import { BarrelSection } from "./BarrelSection";
 import { BulletSection } from "./BulletSection";
 import { HuntingSection } from "./HuntingSection";
@@ -32,7 +32,6 @@ export const ProfileEditScreen = ({ route, navigation }: RouteProps<"ProfileEdit
   // A new profile's id is fixed here, so that a double tap on Save cannot create two.
   const [profileId] = useState(() => route.params.profileId ?? randomUUID());
   const [original] = useState(() => selectors.getProfile(profileId));
-  const [saveResult, setSaveResult] = useState<SaveProfileResult | null>(null);
   const confirmSave = useSaveConfirmation(original);
 
   const form = useForm<ProfileFormValues, unknown, ProfileDraft>({
@@ -50,11 +49,9 @@ export const ProfileEditScreen = ({ route, navigation }: RouteProps<"ProfileEdit
   const turretUnit = useWatch({ control: form.control, name: "turretUnit" });
   const fields = createProfileFields(original, unitSystem, turretUnit);
 
-  const isSaved = saveResult === "saved";
-  useDiscardPrompt(form.formState.isDirty && !isSaved);
-  useEffect(() => {
-    if (isSaved) navigation.popTo("Tabs", { screen: "Profiles" });
-  }, [isSaved, navigation]);
+  const { failureMessage, setSaveResult } = useProfileSaveResult(form.formState.isDirty, () =>
+    navigation.popTo("Tabs", { screen: "Profiles" }),
+  );
 
   const saveProfile = async (draft: ProfileDraft): Promise<void> => {
     if (computeZeroAngle({ profile: draft, environment: state.environment.get() }) === null) {
@@ -71,7 +68,7 @@ export const ProfileEditScreen = ({ route, navigation }: RouteProps<"ProfileEdit
 
   const footer = (
     <>
-      {saveResult !== null && !isSaved && <WarningBox title={SAVE_FAILURE_MESSAGES[saveResult]} />}
+      {failureMessage !== null && <WarningBox title={failureMessage} />}
       <ActionButton
         label="Save profile"
         variant="primary"

@@ -10,6 +10,8 @@ import { useDisplayUnits } from "../../hooks";
 import { formatWithSymbol } from "../../units";
 import type { Profile } from "../../validation";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 type Props = {
   profile: Profile;
   isActive: boolean;
@@ -24,7 +26,9 @@ export const ProfileCard = ({ profile, isActive, onActivate, onOpenMenu }: Props
     formatWithSymbol(profile.bulletWeight, units.weight),
     formatWithSymbol(profile.muzzleVelocity, units.velocity, 0),
     `zero ${formatWithSymbol(profile.zeroRange, units.distance, 0)}`,
-  ].join(" · ");
+  ]
+    .map((detail) => detail.replace(/ /g, NO_BREAK_SPACE))
+    .join(" · ");
 
   return (
     <View

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 
@@ -12,8 +12,8 @@ import { HintText } from "../../components/hint-text";
 import { StackScreenLayout } from "../../components/screen-layout";
 import { Section } from "../../components/section";
 import { WarningBox } from "../../components/warning";
-import { useDiscardPrompt, useUnitSystem } from "../../hooks";
-import { type SaveProfileResult, useStore, useStoreValue } from "../../store";
+import { useUnitSystem } from "../../hooks";
+import { useStore, useStoreValue } from "../../store";
 import {
   createTruingFields,
   createTruingFormSchema,
@@ -21,7 +21,7 @@ import {
   type Profile,
 } from "../../validation";
 import { useAppNavigation } from "../routes";
-import { SAVE_FAILURE_MESSAGES } from "../saveFailureMessages";
+import { useProfileSaveResult } from "../useProfileSaveResult";
 import { TruingOutcome } from "./TruingOutcome";
 
 export const TruingForm = ({ profile }: { profile: Profile }): ReactNode => {
@@ -30,17 +30,14 @@ export const TruingForm = ({ profile }: { profile: Profile }): ReactNode => {
   const environment = useStoreValue(({ state }) => state.environment.get());
   const fields = createTruingFields(useUnitSystem());
   const [result, setResult] = useState<TruingResult | null>(null);
-  const [saveResult, setSaveResult] = useState<SaveProfileResult | null>(null);
   const form = useForm({
     defaultValues: { distanceM: "", observedClicks: "" },
     resolver: zodResolver(createTruingFormSchema(fields)),
   });
 
-  const isSaved = saveResult === "saved";
-  useDiscardPrompt(form.formState.isDirty && !isSaved);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  const { failureMessage, setSaveResult } = useProfileSaveResult(form.formState.isDirty, () =>
+    navigation.goBack(),
+  );
 
   const clearResult = (): void => setResult(null);
 
@@ -54,7 +51,7 @@ export const TruingForm = ({ profile }: { profile: Profile }): ReactNode => {
 
   const footer = (
     <>
-      {saveResult !== null && !isSaved && <WarningBox title={SAVE_FAILURE_MESSAGES[saveResult]} />}
+      {failureMessage !== null && <WarningBox title={failureMessage} />}
       {result?.kind === "trued" ? (
         <ActionButton
           label="Save new velocity"

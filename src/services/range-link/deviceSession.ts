@@ -33,7 +33,7 @@ export const openDeviceSession = (
   let handshakeTimer: ReturnType<typeof setTimeout> | undefined;
   let rssiTimer: ReturnType<typeof setInterval> | undefined;
 
-  const close = (): void => {
+  const closeSession = (): void => {
     if (isClosed) return;
     isClosed = true;
     clearTimeout(handshakeTimer);
@@ -43,7 +43,7 @@ export const openDeviceSession = (
 
   const handleFailure = (failure: LinkFailure): void => {
     if (isClosed) return;
-    close();
+    closeSession();
     listener.onClose(failure);
   };
 
@@ -97,5 +97,5 @@ export const openDeviceSession = (
     });
   });
 
-  return close;
+  return closeSession;
 };

@@ -64,7 +64,7 @@ export const createRangeLink = (transport: BleTransport): RangeLink => {
     });
   };
 
-  const connect = (id: string): void => {
+  const connectDevice = (id: string): void => {
     const isSameDevice = state.device?.id === id;
     if (isSameDevice && (state.status === "connecting" || state.status === "connected")) return;
 
@@ -74,7 +74,7 @@ export const createRangeLink = (transport: BleTransport): RangeLink => {
     const device = scannedDevice?.name ? scannedDevice : (knownDevice ?? scannedDevice);
     if (!device) throw new Error(`connect: id "${id}" is neither a known nor a scanned device`);
 
-    scanner.stop();
+    scanner.stopScan();
     releaseConnection();
     log.append("link", `connecting to ${device.protocolId} (${device.kind})`);
     const isScanMode = isSameDevice && state.isScanMode;
@@ -82,7 +82,7 @@ export const createRangeLink = (transport: BleTransport): RangeLink => {
     publishState({ ...INITIAL_LINK_STATE, status: "connecting", device, isScanMode });
   };
 
-  const disconnect = (): void => {
+  const disconnectDevice = (): void => {
     releaseConnection();
     if (state.device) log.append("link", "disconnected by the user");
     publishState(INITIAL_LINK_STATE);
@@ -91,17 +91,17 @@ export const createRangeLink = (transport: BleTransport): RangeLink => {
   return {
     scan: () => {
       if (state.failure) publishState({ failure: null });
-      void scanner.start();
+      void scanner.startScan();
     },
-    stopScan: scanner.stop,
+    stopScan: scanner.stopScan,
     setKnownDevices: (devices) => {
       knownDevices = devices;
     },
-    connect,
-    disconnect,
+    connect: connectDevice,
+    disconnect: disconnectDevice,
     setScanMode: (isOn) => publishState({ isScanMode: isOn && state.device?.kind === "bino" }),
     reset: () => {
-      disconnect();
+      disconnectDevice();
       scanner.reset();
       log.clear();
     },

@@ -10,8 +10,8 @@ export const SCAN_DURATION_MS = 15_000;
 const PUBLISH_INTERVAL_MS = 500;
 
 type Scanner = {
-  start(): Promise<void>;
-  stop(): void;
+  startScan(): Promise<void>;
+  stopScan(): void;
   reset(): void;
   findDevice(id: string): NearbyDevice | undefined;
   onScan: Subscribe<ScanState>;
@@ -49,7 +49,7 @@ export const createScanner = (transport: BleTransport, log: LinkLog): Scanner =>
     publishState();
   };
 
-  const start = async (): Promise<void> => {
+  const startScan = async (): Promise<void> => {
     if (isScanRunning(state)) return;
     const scanGeneration = generation;
     const isCurrent = (): boolean => scanGeneration === generation;
@@ -76,14 +76,14 @@ export const createScanner = (transport: BleTransport, log: LinkLog): Scanner =>
   };
 
   /** Also clears the failure of an earlier scan. */
-  const stop = (): void =>
+  const stopScan = (): void =>
     isScanRunning(state) ? endScan("idle", null) : publishState({ failure: null });
 
   return {
-    start,
-    stop,
+    startScan,
+    stopScan,
     reset: () => {
-      stop();
+      stopScan();
       devicesById.clear();
       publishState(INITIAL_SCAN_STATE);
     },

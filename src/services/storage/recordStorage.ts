@@ -70,7 +70,10 @@ export const createRecordStorage = (keyValueStore: KeyValueStore): RecordStorage
     tryOperation(() => completeBackup(getKey(kind, id)));
   };
 
-  const read = <Kind extends RecordKind>(kind: Kind, id?: string): StoredRecord<Kind> | null => {
+  const readRecord = <Kind extends RecordKind>(
+    kind: Kind,
+    id?: string,
+  ): StoredRecord<Kind> | null => {
     try {
       const rawText = keyValueStore.getString(getKey(kind, id));
       if (rawText === undefined) return null;
@@ -83,7 +86,7 @@ export const createRecordStorage = (keyValueStore: KeyValueStore): RecordStorage
     }
   };
 
-  let storedVersion = read("schemaVersion");
+  let storedVersion = readRecord("schemaVersion");
   const hasNewerSchema = (): boolean => storedVersion !== null && storedVersion > SCHEMA_VERSION;
 
   const writeText = (key: string, text: string): void => {
@@ -98,7 +101,7 @@ export const createRecordStorage = (keyValueStore: KeyValueStore): RecordStorage
       if (!tryOperation(() => (keys = keyValueStore.getAllKeys()))) unreadableKinds.add(kind);
       return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     },
-    read,
+    read: readRecord,
     write: (kind, record, id) =>
       !hasNewerSchema() &&
       tryOperation(() => {

@@ -53,9 +53,14 @@ export const DropChart = memo(function DropChart(props: Props): ReactNode {
             {label}
           </SvgText>
         ))}
-        {/* A falling curve leaves the lower left corner of the plot empty. */}
-        <SvgText x={plot.left + 8} y={plot.bottom - 3} fontSize={18} fill={palette.foreground}>
-          {marker.label}
+        <SvgText
+          x={geometry.dropLabel.x}
+          textAnchor={geometry.dropLabel.textAnchor}
+          y={plot.bottom - 3}
+          fontSize={18}
+          fill={palette.foreground}
+        >
+          {geometry.dropLabel.text}
         </SvgText>
       </G>
     </Svg>

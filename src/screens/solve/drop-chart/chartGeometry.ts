@@ -9,7 +9,7 @@ import type { Target } from "../../../validation";
 export const LABEL_FONT_SIZE = 16;
 const LABEL_GLYPH_WIDTH = LABEL_FONT_SIZE * TEXT_GLYPH_WIDTH_EM;
 
-const MARGIN = { top: 8, right: 16, bottom: 20 };
+const PLOT_INSETS = { top: 8, right: 16, bottom: 20 };
 /** The distance axis extends this far beyond the target before it is rounded to a tick. */
 const DISTANCE_AXIS_RATIO = 1.15;
 /** The curve beyond the target is cut off at this multiple of the depth before it. */
@@ -24,7 +24,8 @@ export type ChartGeometry = {
   sightLineY: number;
   curvePath: string;
   extensionPath: string;
-  marker: { x: number; y: number; label: string };
+  marker: { x: number; y: number };
+  dropLabel: { text: string; x: number; textAnchor: "start" | "middle" };
 };
 
 /** Returns null if the bullet does not reach the target with the turrets at zero. */
@@ -42,8 +43,9 @@ export const computeChartGeometry = (
   const getHeight = (point: TrajectoryPoint): number => point.heightM / units.drop.scale;
 
   const curve = sampleToDistance(target.distanceM);
+  const [muzzle] = curve;
   const impact = curve.at(-1);
-  if (!impact) return null;
+  if (!muzzle || !impact) return null;
 
   const xScale = scaleLinear()
     .domain([0, getDistance(target) * DISTANCE_AXIS_RATIO])
@@ -54,21 +56,25 @@ export const computeChartGeometry = (
   );
 
   const heights = [0, ...curve.map(getHeight), ...extension.map(getHeight)];
-  const bottom = size.height - MARGIN.bottom;
-  const yScale = scaleLinear([Math.min(...heights), Math.max(...heights)], [bottom, MARGIN.top]);
+  const bottom = size.height - PLOT_INSETS.bottom;
+  const yScale = scaleLinear(
+    [Math.min(...heights), Math.max(...heights)],
+    [bottom, PLOT_INSETS.top],
+  );
   const dropTicks = yScale
     .ticks(2)
     .map((value) => ({ label: formatNumber(value, 3), position: yScale(value) }));
 
   const left = 10 + LABEL_GLYPH_WIDTH * Math.max(...dropTicks.map(({ label }) => label.length));
-  const right = size.width - MARGIN.right;
+  const right = size.width - PLOT_INSETS.right;
   xScale.range([left, right]);
 
+  const isMuzzleLow = yScale(getHeight(muzzle)) > bottom / 2;
   const formatPath = (points: TrajectoryPoint[]): string =>
     `M${points.map((point) => `${xScale(getDistance(point)).toFixed(1)} ${yScale(getHeight(point)).toFixed(1)}`).join("L")}`;
 
   return {
-    plot: { left, right, top: MARGIN.top, bottom },
+    plot: { left, right, top: PLOT_INSETS.top, bottom },
     distanceTicks: xScale
       .ticks((right - left) / 56)
       .map((value) => ({ label: formatNumber(value, 0), position: xScale(value) })),
@@ -79,7 +85,13 @@ export const computeChartGeometry = (
     marker: {
       x: xScale(getDistance(impact)),
       y: yScale(getHeight(impact)),
-      label: formatWithSymbol(impact.heightM, units.drop),
+    },
+    dropLabel: {
+      text: formatWithSymbol(impact.heightM, units.drop),
+      // The label sits under the curve: in the corner if the curve only falls, or else in the centre.
+      ...(isMuzzleLow
+        ? { x: (left + right) / 2, textAnchor: "middle" }
+        : { x: left + 8, textAnchor: "start" }),
     },
   };
 };

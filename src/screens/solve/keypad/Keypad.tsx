@@ -13,7 +13,7 @@ export const Keypad = (): ReactNode => {
   const insets = useSafeAreaInsets();
   const entry = useStoreValue(({ state }) => state.keypadEntry.get());
   const [wasRejected, setWasRejected] = useState(false);
-  const submit = useCallback(() => setWasRejected(!actions.submitKeypad()), [actions]);
+  const submitEntry = useCallback(() => setWasRejected(!actions.submitKeypad()), [actions]);
   useBackButton(actions.closeKeypad);
   if (!entry) return null;
 
@@ -31,7 +31,7 @@ export const Keypad = (): ReactNode => {
         <KeypadFieldBox entry={entry} field="angle" />
         <IconButton icon="close" label="Cancel entry" onPress={actions.closeKeypad} />
       </View>
-      <KeypadKeys onDone={submit} />
+      <KeypadKeys onDone={submitEntry} />
     </View>
   );
 };

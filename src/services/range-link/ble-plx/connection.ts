@@ -34,7 +34,7 @@ export const openBlePlxConnection = (
     await manager.cancelDeviceConnection(deviceId).catch(ignoreRejection);
   };
 
-  const close = (): void => {
+  const closeConnection = (): void => {
     if (isClosed) return;
     isClosed = true;
     clearTimeout(discoveryTimer);
@@ -46,7 +46,7 @@ export const openBlePlxConnection = (
   // Only isClosed distinguishes a deliberate disconnect from a lost link.
   const handleFailure = (failure: LinkFailure): void => {
     if (isClosed) return;
-    close();
+    closeConnection();
     listener.onClose(failure);
   };
   const handleError = (error: unknown): void =>
@@ -58,7 +58,7 @@ export const openBlePlxConnection = (
     listener.onNotification(Buffer.from(characteristic.value, "base64"));
   };
 
-  const open = async (): Promise<void> => {
+  const establishConnection = async (): Promise<void> => {
     await previousReleased;
     if (isClosed) return;
     await manager.connectToDevice(deviceId, { timeout: CONNECT_TIMEOUT_MS });
@@ -92,7 +92,7 @@ export const openBlePlxConnection = (
     listener.onOpen();
   };
 
-  const write = async (bytes: Uint8Array): Promise<void> => {
+  const writeBytes = async (bytes: Uint8Array): Promise<void> => {
     if (!writeCharacteristic) throw new Error("write: no write characteristic was discovered");
     const value = Buffer.from(bytes).toString("base64");
     const request = [deviceId, gatt.serviceUuid, writeCharacteristic.uuid, value] as const;
@@ -105,6 +105,6 @@ export const openBlePlxConnection = (
     normalizeRssi((await manager.readRSSIForDevice(deviceId)).rssi);
 
   subscriptions.push(watchAdapterFailure(manager, handleFailure));
-  open().catch(handleError);
-  return { write, readRssi, close, released };
+  establishConnection().catch(handleError);
+  return { write: writeBytes, readRssi, close: closeConnection, released };
 };

@@ -35,16 +35,16 @@ export const watchAdapterFailure = (
 /** Has no timeout: iOS reports Unknown for as long as its permission prompt is open. */
 export const waitForSettledState = (manager: BleManager): Promise<LinkFailure | null> =>
   new Promise((resolve) => {
-    const settle = (failure: LinkFailure | null): void => {
+    const resolveWait = (failure: LinkFailure | null): void => {
       subscription.remove();
       resolve(failure);
     };
     const handleState = (state: State): void => {
       if (state !== State.Unknown && state !== State.Resetting) {
-        settle(FAILURES_BY_STATE[state] ?? null);
+        resolveWait(FAILURES_BY_STATE[state] ?? null);
       }
     };
     // The emitCurrentState flag is not used: in 3.5.1 its failure is an unhandled rejection.
     const subscription = manager.onStateChange(handleState);
-    manager.state().then(handleState, (error) => settle(classifyError(error, "scanFailed")));
+    manager.state().then(handleState, (error) => resolveWait(classifyError(error, "scanFailed")));
   });

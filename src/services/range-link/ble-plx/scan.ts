@@ -24,7 +24,7 @@ export const startBlePlxScan = (manager: BleManager, listener: ScanListener): ((
   const resultsById = new Map<string, ScanResult>();
   let isStopped = false;
 
-  const stop = (): void => {
+  const stopScan = (): void => {
     if (isStopped) return;
     isStopped = true;
     stateSubscription.remove();
@@ -33,12 +33,12 @@ export const startBlePlxScan = (manager: BleManager, listener: ScanListener): ((
 
   const handleFailure = (failure: LinkFailure): void => {
     if (isStopped) return;
-    stop();
+    stopScan();
     listener.onFailure(failure);
   };
   const handleError = (error: unknown): void => handleFailure(classifyError(error, "scanFailed"));
 
-  const start = async (): Promise<void> => {
+  const startScan = async (): Promise<void> => {
     // A second start without a stop leaks the first listener.
     await manager.stopDeviceScan().catch(ignoreRejection);
     if (isStopped) return;
@@ -54,6 +54,6 @@ export const startBlePlxScan = (manager: BleManager, listener: ScanListener): ((
   };
 
   const stateSubscription = watchAdapterFailure(manager, handleFailure);
-  start().catch(handleError);
-  return stop;
+  startScan().catch(handleError);
+  return stopScan;
 };

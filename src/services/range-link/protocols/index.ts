@@ -5,7 +5,7 @@ import type { Advertisement, RangefinderProtocol } from "./types";
 import { UINEYE_PROTOCOL } from "./uineye";
 import { VECTRONIX_TERRAPIN_X_PROTOCOL } from "./vectronixTerrapinX";
 
-export type { Advertisement, Decoder, DecoderEvent, RangefinderProtocol } from "./types";
+export type { Advertisement, DecoderEvent, RangefinderProtocol } from "./types";
 
 export const RANGEFINDER_PROTOCOLS: readonly RangefinderProtocol[] = [
   ATN_LD99_PROTOCOL,
