@@ -26,6 +26,7 @@ export const DevicesScreen = (): ReactNode => {
     ({ id }) => !knownDevices.some((known) => known.id === id),
   );
   const failure = scan.failure ?? (link.isRetrying ? null : link.failure);
+  const hasDevices = knownDevices.length + scan.devices.length > 0;
   const hasFoundNothing = scan.status === "finished" && scan.devices.length === 0;
   const startLabel = hasFoundNothing || scan.failure ? "Retry" : "Scan";
 
@@ -42,7 +43,7 @@ export const DevicesScreen = (): ReactNode => {
         />
       }
     >
-      <ScrollView contentContainerClassName="gap-5 px-4 pb-2">
+      <ScrollView contentContainerClassName="grow gap-5 px-4 pb-2">
         {connectedDevice && (
           <Section title="Connected">
             <ConnectedCard device={connectedDevice} link={link} />
@@ -63,10 +64,11 @@ export const DevicesScreen = (): ReactNode => {
         {(!failure || scan.devices.length > 0) && (
           <NearbySection scan={scan} devices={newDevices} hasFoundNothing={hasFoundNothing} />
         )}
+        {failure && !hasDevices && <FailureNotice failure={failure} isMainContent />}
         <SupportedDevices />
       </ScrollView>
       <View className="max-h-[70%] gap-2 px-4 py-2">
-        {failure && (
+        {failure && hasDevices && (
           <ScrollView bounces={false}>
             <FailureNotice failure={failure} />
           </ScrollView>

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Linking } from "react-native";
 
 import { ActionButton } from "../../components/action-button";
+import { Icon } from "../../components/icon";
+import { MessagePanel } from "../../components/message-panel";
 import { WarningBox } from "../../components/warning";
 import type { LinkFailure } from "../../services/range-link";
 
@@ -38,10 +40,24 @@ const FAILURE_TEXTS: Record<LinkFailure, { title: string; message: string }> = {
   },
 };
 
-export const FailureNotice = ({ failure }: { failure: LinkFailure }): ReactNode => (
-  <WarningBox {...FAILURE_TEXTS[failure]}>
-    {failure === "permissionDenied" && (
-      <ActionButton isSmall label="Open settings" onPress={() => Linking.openSettings()} />
-    )}
-  </WarningBox>
-);
+type Props = {
+  failure: LinkFailure;
+  /** No device is listed, so the failure is the screen's main content. */
+  isMainContent?: boolean;
+};
+
+export const FailureNotice = ({ failure, isMainContent = false }: Props): ReactNode => {
+  const settingsButton = failure === "permissionDenied" && (
+    <ActionButton isSmall label="Open settings" onPress={() => Linking.openSettings()} />
+  );
+  return isMainContent ? (
+    <MessagePanel
+      illustration={<Icon name="bluetooth" size={72} tone="warning" />}
+      {...FAILURE_TEXTS[failure]}
+    >
+      {settingsButton}
+    </MessagePanel>
+  ) : (
+    <WarningBox {...FAILURE_TEXTS[failure]}>{settingsButton}</WarningBox>
+  );
+};
