@@ -27,6 +27,7 @@ export const DevicesScreen = (): ReactNode => {
   );
   const failure = scan.failure ?? (link.isRetrying ? null : link.failure);
   const hasDevices = knownDevices.length + scan.devices.length > 0;
+  const hasScanToShow = scan.status !== "idle" || scan.devices.length > 0;
   const hasFoundNothing = scan.status === "finished" && scan.devices.length === 0;
   const startLabel = hasFoundNothing || scan.failure ? "Retry" : "Scan";
 
@@ -61,7 +62,7 @@ export const DevicesScreen = (): ReactNode => {
             ))}
           </Section>
         )}
-        {(!failure || scan.devices.length > 0) && (
+        {(!failure || hasScanToShow) && (
           <NearbySection scan={scan} devices={newDevices} hasFoundNothing={hasFoundNothing} />
         )}
         {failure && !hasDevices && <FailureNotice failure={failure} isMainContent />}
