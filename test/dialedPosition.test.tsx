@@ -36,7 +36,7 @@ test("relative mode shows the turret reading that the move ends at", async () =>
   expect(screen.getByText("to UP 13 MOA")).toBeOnTheScreen();
 });
 
-test("marking stores the solution that was on screen when the finger went down", async () => {
+test("marking stores the solution that was on screen at pressIn", async () => {
   const app = await renderApp({ device: ATN, reading: { distanceM: 428 } });
   fireEvent(getButton("Mark as dialed"), "pressIn");
   await app.sendShot(612);

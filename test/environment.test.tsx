@@ -137,7 +137,7 @@ describe("altitude and pressure", () => {
     expect(getElevation()).toMatch(MOUNTAIN_CLICKS);
   });
 
-  test("a pressure typed in this sheet is left alone", async () => {
+  test("a pressure typed in this sheet is preserved", async () => {
     await openSheet();
     await fillFields({ "Station pressure": "760", Altitude: "2500" });
     expect(getFieldText("Station pressure")).toBe("760");
@@ -255,7 +255,7 @@ describe("barometer", () => {
     expect(barometer.unsubscribe).toHaveBeenCalledTimes(1);
   });
 
-  test("its pressure is left alone when the altitude changes", async () => {
+  test("its pressure is preserved when the altitude changes", async () => {
     await readBarometer();
     await fillFields({ Altitude: "2500" });
     expect(getFieldText("Station pressure")).toBe("850.5");

@@ -141,7 +141,7 @@ describe("turret and drag model", () => {
     expect(getFieldText("Click value")).toBe("0.1");
   });
 
-  test("a common click value is one tap away", async () => {
+  test("selecting a common click value fills the field", async () => {
     await openEditor();
     await selectOption("0.125 MOA");
     expect(getFieldText("Click value")).toBe("0.125");

@@ -39,7 +39,7 @@ const TabButton = memo(function TabButton({
 });
 
 export const TabBar = ({ state: tabState, navigation, insets }: BottomTabBarProps): ReactNode => {
-  const isKeypadOpen = useStoreValue(({ state }) => state.keypadEntry.get() !== null);
+  const isKeypadOpen = useStoreValue(({ selectors }) => selectors.isKeypadOpen());
   if (isKeypadOpen) return null;
 
   return (

@@ -1,5 +1,6 @@
 export { computeSeaLevelPressure, computeStationPressure } from "./atmosphere";
 export { computeClickAngle } from "./clicks";
+export { isBelowMinimumEnergy } from "./energy";
 export { sampleTrajectory } from "./sampleTrajectory";
 export { computeSolution } from "./solution";
 export { computeStabilityFactor } from "./spin";

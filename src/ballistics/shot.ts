@@ -1,11 +1,14 @@
-import { KELVIN_AT_ZERO_CELSIUS, RADIANS_PER_DEGREE } from "../units/conversions";
+import {
+  KELVIN_AT_ZERO_CELSIUS,
+  RADIANS_PER_CLOCK_HOUR,
+  RADIANS_PER_DEGREE,
+} from "../units/conversions";
 import { computeAirDensity, computeSpeedOfSound } from "./atmosphere";
 import { DRAG_SAMPLES } from "./drag";
 import type { SolverEnvironment, TrajectoryProfile } from "./types";
 
 /** One lb/in², the unit of a ballistic coefficient. */
 const BC_UNIT_KG_PER_M2 = 703.06958;
-const RADIANS_PER_CLOCK_HOUR = Math.PI / 6;
 
 /**
  * The constants of a trajectory in the line-of-sight frame: x points at the target, y is

@@ -1,9 +1,15 @@
 import type { RangeLink } from "../services/range-link";
 import type { RecordStorage } from "../services/storage";
 import type { AppState } from "../validation";
+import type { Selectors } from "./selectors";
 import type { State } from "./state";
 
-export type ActionContext = { state: State; recordStorage: RecordStorage; rangeLink: RangeLink };
+export type ActionContext = {
+  state: State;
+  selectors: Selectors;
+  recordStorage: RecordStorage;
+  rangeLink: RangeLink;
+};
 
 export const createTimestamp = (): string => new Date().toISOString();
 

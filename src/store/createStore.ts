@@ -61,14 +61,15 @@ export const createStore = (services: AppServices): Store => {
   state.hasNewerSchema.set(recordStorage.hasNewerSchema());
   state.unreadableKinds.set(recordStorage.getUnreadableKinds());
 
-  const context = { state, recordStorage, rangeLink: services.rangeLink };
+  const selectors = createSelectors(state);
+  const context = { state, selectors, recordStorage, rangeLink: services.rangeLink };
   const dialActions = createDialActions(context);
   const readingActions = createReadingActions(context);
 
   const store: Store = {
     services,
     state,
-    selectors: createSelectors(state),
+    selectors,
     actions: {
       ...dialActions,
       ...readingActions,

@@ -9,14 +9,14 @@ export type DialActions = {
 };
 
 export const createDialActions = (context: ActionContext): DialActions => {
-  const { state, recordStorage } = context;
+  const { state, selectors, recordStorage } = context;
 
-  const replaceInState = (profileId: string, position: DialedPosition | undefined): void => {
+  const replaceInState = (profileId: string, position: DialedPosition | null): void => {
     const others = state.dialedPositions.get().filter((other) => other.profileId !== profileId);
     state.dialedPositions.set(position ? [...others, position] : others);
   };
 
-  const applyPosition = (profileId: string, position: DialedPosition | undefined): void => {
+  const applyPosition = (profileId: string, position: DialedPosition | null): void => {
     replaceInState(profileId, position);
     const isWritten = position
       ? recordStorage.write("dialedPosition", position, profileId)
@@ -26,13 +26,13 @@ export const createDialActions = (context: ActionContext): DialActions => {
 
   return {
     setDialedPosition: (profileId, { elevClicks, windClicks }) => {
-      const previous = state.dialedPositions.get().find((other) => other.profileId === profileId);
+      const previous = selectors.getDialedPosition(profileId);
       applyPosition(profileId, { profileId, elevClicks, windClicks, updatedAt: createTimestamp() });
       return () => applyPosition(profileId, previous);
     },
     removeDialedPosition: (profileId) => {
       const isRemoved = recordStorage.remove("dialedPosition", profileId);
-      if (isRemoved) replaceInState(profileId, undefined);
+      if (isRemoved) replaceInState(profileId, null);
       return isRemoved;
     },
   };

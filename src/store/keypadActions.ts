@@ -23,11 +23,11 @@ export type KeypadActions = {
 };
 
 export const createKeypadActions = (
-  { state }: ActionContext,
+  { state, selectors }: ActionContext,
   { setReading }: ReadingActions,
 ): KeypadActions => {
   const createEntry = (field: KeypadField): KeypadEntry => {
-    const reading = state.hasNoTarget.get() ? null : state.lastReading.get();
+    const reading = selectors.getCurrentReading();
     const { unitSystem } = state.appState.get();
     if (!reading) return createKeypadEntry("range", null, 0, unitSystem);
 

@@ -20,14 +20,14 @@ export const createProfileActions = (
   context: ActionContext,
   { removeDialedPosition }: DialActions,
 ): ProfileActions => {
-  const { state, recordStorage } = context;
+  const { state, selectors, recordStorage } = context;
 
   const activateProfile = (activeProfileId: string | null): void =>
     updateAppState(context, { activeProfileId });
 
   const saveProfile = (id: string, draft: ProfileDraft): SaveProfileResult => {
     const profiles = state.profiles.get();
-    const existing = profiles.find((profile) => profile.id === id);
+    const existing = selectors.getProfile(id);
     if (!existing && profiles.length >= MAX_PROFILE_COUNT) return "limitReached";
 
     const updatedAt = createTimestamp();

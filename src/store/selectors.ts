@@ -1,7 +1,7 @@
 import memoizeOne from "memoize-one";
 
 import { computeSolution, computeZeroAngle, type SolutionResult } from "../ballistics";
-import type { DialedPosition, Environment, Profile, Target } from "../validation";
+import type { DialedPosition, Environment, Profile, RangeReading, Target } from "../validation";
 import { parseKeypadEntry } from "./keypadEntry";
 import type { State } from "./state";
 
@@ -14,10 +14,13 @@ export type SolverContext = {
 
 /** Each selector reads observables, so `useSelector` tracks it. */
 export type Selectors = {
-  getProfile(profileId: string | null | undefined): Profile | null;
+  getProfile(profileId: string | null): Profile | null;
   getActiveProfile(): Profile | null;
   getDialedPosition(profileId: string): DialedPosition | null;
-  /** The target on Solve: the keypad's while it is open, otherwise the last reading. */
+  /** The last reading, unless a no-target packet hides it. */
+  getCurrentReading(): RangeReading | null;
+  isKeypadOpen(): boolean;
+  /** The target on Solve: the keypad's while it is open, otherwise the current reading. */
   getTarget(): Target | null;
   getSolverContext(): SolverContext | null;
   getSolutionResult(): SolutionResult | null;
@@ -50,10 +53,14 @@ export const createSelectors = (state: State): Selectors => {
   const getDialedPosition = (profileId: string): DialedPosition | null =>
     state.dialedPositions.get().find((position) => position.profileId === profileId) ?? null;
 
+  const getCurrentReading = (): RangeReading | null =>
+    state.hasNoTarget.get() ? null : state.lastReading.get();
+
+  const isKeypadOpen = (): boolean => state.keypadEntry.get() !== null;
+
   const getTarget = (): Target | null => {
     const keypadEntry = state.keypadEntry.get();
-    if (keypadEntry) return parseEntryOnce(keypadEntry);
-    return state.hasNoTarget.get() ? null : state.lastReading.get();
+    return keypadEntry ? parseEntryOnce(keypadEntry) : getCurrentReading();
   };
 
   const getSolverContext = (): SolverContext | null => {
@@ -72,6 +79,8 @@ export const createSelectors = (state: State): Selectors => {
     getProfile,
     getActiveProfile,
     getDialedPosition,
+    getCurrentReading,
+    isKeypadOpen,
     getTarget,
     getSolverContext,
     getSolutionResult,

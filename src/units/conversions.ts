@@ -7,6 +7,7 @@ export const HECTOPASCALS_PER_INHG = 33.86389;
 export const JOULES_PER_FOOT_POUND = 1.3558179483314;
 export const KILOGRAMS_PER_GRAIN = 6.479891e-5;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_CLOCK_HOUR = Math.PI / 6;
 export const KELVIN_AT_ZERO_CELSIUS = 273.15;
 
 export const RADIANS_PER_TURRET_UNIT = { MOA: RADIANS_PER_DEGREE / 60, MIL: 1 / 1000 } as const;

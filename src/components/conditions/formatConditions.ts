@@ -1,9 +1,11 @@
-import { type DisplayUnits, formatWithSymbol } from "../../units";
+import { type DisplayUnit, type DisplayUnits, formatWithSymbol } from "../../units";
 import type { Conditions } from "../../validation";
 
 /** Whole hectopascals, or inches of mercury to two decimals. */
+export const getPressureDecimals = (unit: DisplayUnit): number => (unit.symbol === "hPa" ? 0 : 2);
+
 export const formatPressure = (pressureHpa: number, { pressure }: DisplayUnits): string =>
-  formatWithSymbol(pressureHpa, pressure, pressure.symbol === "hPa" ? 0 : 2);
+  formatWithSymbol(pressureHpa, pressure, getPressureDecimals(pressure));
 
 export const formatAir = ({ tempC, pressureHpa }: Conditions, units: DisplayUnits): string =>
   `${formatWithSymbol(tempC, units.temperature, 0)} · ${formatPressure(pressureHpa, units)}`;

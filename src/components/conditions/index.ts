@@ -1,3 +1,8 @@
 export { ConditionsNote } from "./ConditionsNote";
-export { formatAir, formatConditions, formatPressure } from "./formatConditions";
+export {
+  formatAir,
+  formatConditions,
+  formatPressure,
+  getPressureDecimals,
+} from "./formatConditions";
 export { CONDITIONS_STALE_AFTER_MS, useStaleConditionsAge } from "./useStaleConditionsAge";

@@ -3,6 +3,7 @@ import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 
 import { usePalette } from "../../hooks";
 import { FONT_FAMILIES } from "../../theme";
+import { RADIANS_PER_CLOCK_HOUR } from "../../units";
 
 const HOURS = Array.from({ length: 12 }, (_, index) => index + 1);
 const DEGREES_PER_HOUR = 30;
@@ -15,8 +16,8 @@ type HourLabelProps = { hour: number; radius: number; color: string };
 const HourLabel = memo(function HourLabel({ hour, radius, color }: HourLabelProps): ReactNode {
   return (
     <SvgText
-      x={radius * Math.sin((hour * Math.PI) / 6)}
-      y={-radius * Math.cos((hour * Math.PI) / 6) + LABEL_BASELINE_OFFSET}
+      x={radius * Math.sin(hour * RADIANS_PER_CLOCK_HOUR)}
+      y={-radius * Math.cos(hour * RADIANS_PER_CLOCK_HOUR) + LABEL_BASELINE_OFFSET}
       textAnchor="middle"
       fontFamily={FONT_FAMILIES.text}
       fontSize={LABEL_FONT_SIZE}

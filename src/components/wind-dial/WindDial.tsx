@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { RADIANS_PER_CLOCK_HOUR } from "../../units";
 import { ClockFace } from "./ClockFace";
 
 /** Near the centre the direction of a touch is undefined, so it is ignored. */
@@ -27,7 +28,9 @@ export const WindDial = ({ size, hour, onChange, isScrollable }: Props): ReactNo
     const offsetRight = x - size / 2;
     const offsetUp = size / 2 - y;
     if (Math.hypot(offsetRight, offsetUp) < DEAD_ZONE_RADIUS) return;
-    const touchedHour = wrapHour(Math.round((Math.atan2(offsetRight, offsetUp) * 6) / Math.PI));
+    const touchedHour = wrapHour(
+      Math.round(Math.atan2(offsetRight, offsetUp) / RADIANS_PER_CLOCK_HOUR),
+    );
     if (touchedHour !== hour) onChange(touchedHour);
   };
 

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { computeStationPressure } from "../../ballistics";
+import { getPressureDecimals } from "../../components/conditions";
 import { useUnitSystem } from "../../hooks";
 import { formatValue } from "../../units";
 import {
@@ -60,7 +61,7 @@ export const useEnvironmentForm = (initial: Environment): EnvironmentFormModel =
       return setPressure(initialValues.pressureHpa, "stored");
     }
     const { unit } = fields.pressureHpa;
-    const decimals = unitSystem === "metric" ? 0 : unit.decimals;
+    const decimals = getPressureDecimals(unit);
     setPressure(formatValue(computeStationPressure(altitudeM), unit, decimals), "estimated");
   };
 

@@ -18,6 +18,7 @@ import {
   type ProfileFormValues,
 } from "../../validation";
 import type { RouteProps } from "../routes";
+import { UNREACHABLE_MESSAGE } from "../solverMessages";
 import { useProfileSaveResult } from "../useProfileSaveResult";
 import { BarrelSection } from "./BarrelSection";
 import { BulletSection } from "./BulletSection";
@@ -55,8 +56,7 @@ export const ProfileEditScreen = ({ route, navigation }: RouteProps<"ProfileEdit
 
   const saveProfile = async (draft: ProfileDraft): Promise<void> => {
     if (computeZeroAngle({ profile: draft, environment: state.environment.get() }) === null) {
-      const message = "This bullet does not get that far.";
-      return form.setError("zeroRange", { message }, { shouldFocus: true });
+      return form.setError("zeroRange", { message: UNREACHABLE_MESSAGE }, { shouldFocus: true });
     }
     const confirmation = await confirmSave(draft);
     if (confirmation === "cancelled") return;

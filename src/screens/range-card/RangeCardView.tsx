@@ -9,6 +9,7 @@ import { useDisplayUnits, usePalette, useShareText } from "../../hooks";
 import { type SolverContext, useStore, useStoreValue } from "../../store";
 import { convertToDisplay } from "../../units";
 import { useAppNavigation } from "../routes";
+import { OUT_OF_SOLVER_RANGE_MESSAGE } from "../solverMessages";
 import { useCardGrid } from "./cardGrid";
 import { RangeCardHeader } from "./RangeCardHeader";
 import type { StepSize } from "./rangeCardRows";
@@ -78,7 +79,7 @@ export const RangeCardView = ({ context }: { context: SolverContext }): ReactNod
         ListEmptyComponent={
           <MessagePanel
             illustration={<Icon name="alert" size={72} tone="warning" />}
-            title="Out of solver range"
+            title={OUT_OF_SOLVER_RANGE_MESSAGE}
             message="In these conditions the bullet does not reach its zero or the first step. Check the profile."
           />
         }

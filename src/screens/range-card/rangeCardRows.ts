@@ -1,4 +1,4 @@
-import { computeSolution, type Solution } from "../../ballistics";
+import { computeSolution, isBelowMinimumEnergy, type Solution } from "../../ballistics";
 import type { SolverContext } from "../../store";
 import { convertToStored, type DisplayUnit } from "../../units";
 
@@ -14,7 +14,7 @@ export type RangeCardRow = {
 
 const getWarnings = (solution: Solution, minimumEnergyJ: number | null): string[] => [
   ...(solution.isTransonic ? ["Subsonic from here"] : []),
-  ...(solution.energyAtTargetJ < (minimumEnergyJ ?? 0) ? ["Under minimum energy from here"] : []),
+  ...(isBelowMinimumEnergy(solution, minimumEnergyJ) ? ["Under minimum energy from here"] : []),
 ];
 
 /** Returns the level-ground row after `rows`, or null beyond the bullet's reach or the solver's. */

@@ -26,7 +26,7 @@ export const SolveView = ({ profile }: { profile: Profile }): ReactNode => {
   const { actions } = useStore();
   const insets = useSafeAreaInsets();
   const { isShortScreen, chartWidth } = useSolveLayout();
-  const isKeypadOpen = useStoreValue(({ state }) => state.keypadEntry.get() !== null);
+  const isKeypadOpen = useStoreValue(({ selectors }) => selectors.isKeypadOpen());
   const [isEnvironmentOpen, setIsEnvironmentOpen] = useState(false);
 
   useReadingFeedback();

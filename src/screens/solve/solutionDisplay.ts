@@ -1,11 +1,13 @@
 import type { Solution, SolutionResult } from "../../ballistics";
 import type { AdjustMode, TurretPosition } from "../../validation";
+import { OUT_OF_SOLVER_RANGE_MESSAGE } from "../solverMessages";
 
+export const NO_VALUE = "–";
 export const NO_TARGET_MESSAGE = "No target – range again";
 
 export const REFUSAL_MESSAGES: Record<Exclude<SolutionResult["kind"], "solved">, string> = {
-  distanceOutOfRange: "Out of solver range",
-  unreachable: "Out of solver range",
+  distanceOutOfRange: OUT_OF_SOLVER_RANGE_MESSAGE,
+  unreachable: OUT_OF_SOLVER_RANGE_MESSAGE,
   angleOutOfRange: "Angle out of range",
 };
 

@@ -2,11 +2,10 @@ import { useFocusEffect } from "@react-navigation/native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { useCallback } from "react";
 
+import { ignoreRejection } from "../../services/ignoreRejection";
 import { useStoreValue } from "../../store";
 
 /** Keep-awake rejects on Android while no activity is in front. The screen then sleeps as usual. */
-const ignoreRejection = (): void => undefined;
-
 export const useKeepAwakeWhileConnected = (): void => {
   const isConnected = useStoreValue(({ state }) => state.link.get().status === "connected");
   useFocusEffect(

@@ -26,7 +26,7 @@ export const useReadingFeedback = (): void => {
     // Observes the state and not the link, so that the solution already includes the reading.
     const unsubscribeFromReadings = state.lastReading.onChange(({ value: reading }) => {
       const result = selectors.getSolutionResult();
-      if (reading?.source !== "lrf" || !result || state.keypadEntry.get()) return;
+      if (reading?.source !== "lrf" || !result || selectors.isKeypadOpen()) return;
       const { unitSystem } = state.appState.get();
       const distance = formatValue(reading.distanceM, DISPLAY_UNITS[unitSystem].distance, 0);
       const clicks = describeResult(result, state.liveAdjustMode.get());

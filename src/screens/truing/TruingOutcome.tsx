@@ -13,6 +13,7 @@ import { Section } from "../../components/section";
 import { WarningBox } from "../../components/warning";
 import { useDisplayUnits } from "../../hooks";
 import { type DisplayUnit, formatClicks, formatValue, formatWithSymbol } from "../../units";
+import { OUT_OF_SOLVER_RANGE_MESSAGE, UNREACHABLE_MESSAGE } from "../solverMessages";
 
 const describeRefusal = (
   refusal: TruingRefusal,
@@ -35,7 +36,7 @@ const describeRefusal = (
         message: `No valid velocity within ${MAX_VELOCITY_CHANGE_RATIO * 100} % explains that, so something else is wrong. Check the range, click value, BC, drag model and zero.`,
       };
     case "unreachable":
-      return { title: "Out of solver range", message: "This bullet does not get that far." };
+      return { title: OUT_OF_SOLVER_RANGE_MESSAGE, message: UNREACHABLE_MESSAGE };
   }
 };
 

@@ -52,7 +52,7 @@ test.each([
   expect(getBackups(keyValueStore)).toEqual({ environment: rawText });
 });
 
-test("one bad profile among five does not cost the others", () => {
+test("one unreadable profile among five does not affect the others", () => {
   const entries = createStorageEntries({ profiles: createProfiles(5) });
   const { records } = loadEntries({ ...entries, "profile/profile-3": '{"id":"prof' });
   expect(records.profiles.map(({ name }) => name)).toEqual([

@@ -1,15 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import type { Solution } from "../../../ballistics";
+import { isBelowMinimumEnergy, type Solution } from "../../../ballistics";
 import { AppText } from "../../../components/app-text";
 import { WarningText } from "../../../components/warning";
 import { useDisplayUnits, useStoreValueAfterPaint } from "../../../hooks";
 import type { Store } from "../../../store";
 import { formatWithSymbol } from "../../../units";
-import { getSolution } from "../solutionDisplay";
-
-const NO_VALUE = "–";
+import { getSolution, NO_VALUE } from "../solutionDisplay";
 
 const selectSolution = ({ selectors }: Store): Solution | null =>
   getSolution(selectors.getSolutionResult());
@@ -30,7 +28,7 @@ const Statistic = ({ label, value, className, isWarning }: StatisticProps): Reac
 export const FlightStats = ({ minimumEnergyJ }: { minimumEnergyJ: number | null }): ReactNode => {
   const solution = useStoreValueAfterPaint(selectSolution);
   const units = useDisplayUnits();
-  const isEnergyLow = solution !== null && solution.energyAtTargetJ < (minimumEnergyJ ?? 0);
+  const isEnergyLow = solution !== null && isBelowMinimumEnergy(solution, minimumEnergyJ);
 
   return (
     <View className="h-12 flex-row items-center">

@@ -7,6 +7,7 @@ import { useDisplayUnits, useUnitSystem } from "../../../hooks";
 import { useStore, useStoreValue } from "../../../store";
 import { formatWithSymbol } from "../../../units";
 import { createNumberField, formatLimit, LIMITS, MAX_ANGLE_DEG } from "../../../validation";
+import { UNREACHABLE_MESSAGE } from "../../solverMessages";
 import { NO_TARGET_MESSAGE, REFUSAL_MESSAGES } from "../solutionDisplay";
 
 type Refusal = keyof typeof REFUSAL_MESSAGES;
@@ -22,7 +23,7 @@ const useContent = (refusal: Refusal | null): Content => {
   const { actions } = useStore();
   const units = useDisplayUnits();
   const rangeLimit = formatLimit(createNumberField(LIMITS.distanceM, useUnitSystem()));
-  const isTyping = useStoreValue(({ state }) => state.keypadEntry.get() !== null);
+  const isTyping = useStoreValue(({ selectors }) => selectors.isKeypadOpen());
   const hasNoTarget = useStoreValue(({ state }) => state.hasNoTarget.get());
   const previousReading = useStoreValue(({ state }) => state.lastReading.get());
 
@@ -30,7 +31,7 @@ const useContent = (refusal: Refusal | null): Content => {
     const details: Record<Refusal, string> = {
       distanceOutOfRange: `Clicks are given for ${rangeLimit}.`,
       angleOutOfRange: `Clicks are given up to ${MAX_ANGLE_DEG}° up or down.`,
-      unreachable: "This bullet does not get that far.",
+      unreachable: UNREACHABLE_MESSAGE,
     };
     return { title: REFUSAL_MESSAGES[refusal], isWarning: true, detail: details[refusal] };
   }

@@ -21,10 +21,10 @@ const describeAge = (reading: RangeReading, ageMs: number, isRestored: boolean):
 };
 
 export const ReadingSource = ({ maxWidth }: { maxWidth: number }): ReactNode => {
-  const isTyping = useStoreValue(({ state }) => state.keypadEntry.get() !== null);
+  const isTyping = useStoreValue(({ selectors }) => selectors.isKeypadOpen());
   const isRestored = useStoreValue(({ state }) => state.isReadingRestored.get());
-  const reading = useStoreValue(({ state }) =>
-    state.hasNoTarget.get() || state.keypadEntry.get() ? null : state.lastReading.get(),
+  const reading = useStoreValue(({ selectors }) =>
+    selectors.isKeypadOpen() ? null : selectors.getCurrentReading(),
   );
   const ageMs = useElapsedMs(reading?.receivedAt ?? null);
 

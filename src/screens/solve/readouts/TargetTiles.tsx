@@ -6,6 +6,7 @@ import { useDisplayUnits } from "../../../hooks";
 import { useStore, useStoreValue } from "../../../store";
 import { type DisplayUnit, formatAngle, formatValue } from "../../../units";
 import { isWithinLimit, LIMITS } from "../../../validation";
+import { NO_VALUE } from "../solutionDisplay";
 import { useSolveLayout } from "../useSolveLayout";
 import { InclineIndicator } from "./InclineIndicator";
 import { ReadingSource } from "./ReadingSource";
@@ -13,7 +14,6 @@ import { ReadingSource } from "./ReadingSource";
 const TILE_CLASSES =
   "h-[76px] justify-between border-2 border-border bg-surface px-2 py-1 active:opacity-60";
 const VALUE_TEXT_PROPS = { family: "numeric", maxFontSize: 42 } as const;
-const NO_VALUE = "–";
 /** Borders, padding and the unit symbol. */
 const RANGE_RESERVED_WIDTH = 48;
 /** Borders, padding and the word RANGE. */

@@ -1,8 +1,9 @@
 import { Buffer } from "buffer";
 import type { BleManager, Characteristic } from "react-native-ble-plx";
 
+import { ignoreRejection } from "../../ignoreRejection";
 import type { BleConnection, ConnectionListener, GattProfile, LinkFailure } from "../transport";
-import { classifyError, ignoreRejection, watchAdapterFailure } from "./failures";
+import { classifyError, watchAdapterFailure } from "./failures";
 import { normalizeRssi } from "./scan";
 
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -31,6 +32,7 @@ export const openBlePlxConnection = (
 
   const cancelNativeConnection = async (): Promise<void> => {
     await previousReleased;
+    // Rejects when there is no connection left to cancel.
     await manager.cancelDeviceConnection(deviceId).catch(ignoreRejection);
   };
 

@@ -20,9 +20,6 @@ const FAILURES_BY_STATE: Partial<Record<State, LinkFailure>> = {
 export const classifyError = (error: unknown, defaultFailure: LinkFailure): LinkFailure =>
   (error instanceof BleError && FAILURES_BY_ERROR_CODE[error.errorCode]) || defaultFailure;
 
-/** For cancellation calls, which reject when there is nothing left to cancel. */
-export const ignoreRejection = (): void => undefined;
-
 export const watchAdapterFailure = (
   manager: BleManager,
   onFailure: (failure: LinkFailure) => void,

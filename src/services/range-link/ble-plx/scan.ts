@@ -1,8 +1,9 @@
 import { Buffer } from "buffer";
 import { type BleManager, type Device, ScanMode } from "react-native-ble-plx";
 
+import { ignoreRejection } from "../../ignoreRejection";
 import type { LinkFailure, ScanListener, ScanResult } from "../transport";
-import { classifyError, ignoreRejection, watchAdapterFailure } from "./failures";
+import { classifyError, watchAdapterFailure } from "./failures";
 
 /** iOS reports 127 when the signal strength is unavailable. */
 export const normalizeRssi = (rssi: number | null): number | null =>
